@@ -1,0 +1,57 @@
+import type { Language } from '@lamplit/core';
+
+/** Each opening mark, and the mark that closes it. */
+type Pairs = Record<string, string>;
+
+const PAIRS: Pairs = { '“': '”', '‘': '’', '«': '»', '„': '“', '「': '」', '"': '"', '(': ')' };
+const GERMAN_PAIRS: Pairs = { '„': '“', '‚': '‘', '»': '«', '"': '"', '(': ')' };
+
+const LETTER = /[\p{L}\p{M}]/u;
+
+interface Opening {
+  closer: string;
+  at: number;
+}
+
+/** Apostrophes, and the mark inside a Hebrew abbreviation, only look like quotation marks. */
+function isSpelling(text: string, at: number, awaited?: string): boolean {
+  const mark = text.charAt(at);
+  if (mark !== '’' && mark !== '"') return false;
+  const [before, after] = [text.charAt(at - 1), text.charAt(at + 1)];
+  if (/\p{sc=Han}/u.test(before + after)) return false;
+  if (mark === '"') return LETTER.test(before) && LETTER.test(after);
+  return LETTER.test(after) || (LETTER.test(before) && (awaited !== mark || before === 's'));
+}
+
+/**
+ * Mends the quotation marks of text that was cut out of a longer speech. Speech that the text
+ * itself introduces is closed at the end; any other mark without a partner is dropped.
+ */
+export function balanceQuotationMarks(text: string, language: Language): string {
+  const pairs = language === 'de' ? GERMAN_PAIRS : PAIRS;
+  const closers = Object.values(pairs);
+  const open: Opening[] = [];
+  const strays: number[] = [];
+
+  for (const { 0: mark, index: at } of text.matchAll(/[“”‘’«»„‚「」"()]/g)) {
+    const awaited = open.at(-1)?.closer;
+    if (isSpelling(text, at, awaited)) continue;
+    const closer = pairs[mark];
+    if (mark === awaited) open.pop();
+    // A long speech opens again at each paragraph, without having closed.
+    else if (closer && closer !== awaited) open.push({ closer, at });
+    else if (closer || closers.includes(mark)) strays.push(at);
+  }
+
+  let ending = '';
+  for (const { closer, at } of open.toReversed()) {
+    // French sets a space inside its marks, so the closer copies the opener's.
+    const gap = text[at + 1] === ' ' ? ' ' : '';
+    if (/[,:，：،]\s+$|[，：]$/.test(text.slice(0, at))) ending += gap + closer;
+    else strays.push(at);
+  }
+  if (strays.length === 0) return text + ending;
+
+  const kept = text.split('').filter((_, at) => !strays.includes(at));
+  return kept.join('').replace(/^ +| +$| (?= )/gm, '') + ending;
+}
