@@ -2,8 +2,9 @@ import { ContentError } from '../files';
 import { check } from './check';
 import { quote } from './quote';
 import { show } from './show';
+import { worksheet } from './worksheet';
 
-const COMMANDS = new Map(Object.entries({ check, quote, show }));
+const COMMANDS = new Map(Object.entries({ check, quote, show, worksheet }));
 
 const [name = '', ...args] = process.argv.slice(2);
 try {
