@@ -356,9 +356,8 @@ selections:
       1: GITA 10:20a
       2: GITA 10:20
   - id: promise
-    title: Shri Krishna's loving words
+    title: Shri Krishna's promise
     levels:
-      1: GITA 18:65a
       2: GITA 18:65
   - id: duty
     title: Do your duty
