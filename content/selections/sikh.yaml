@@ -231,8 +231,8 @@ selections:
       2: SGGS 13:2
       3: SGGS 13:2-3
       4: SGGS 13:2-5
-  - id: your-turn
-    title: Your chance to meet God
+  - id: this-life
+    title: The gift of this life
     levels:
       1: SGGS 12:14
       2: SGGS 12:13-14
@@ -327,12 +327,12 @@ selections:
     levels:
       2: SGGS 853:18-19
       3: SGGS 853:18-21
-  - id: many-names
-    title: Many names for God
+  - id: many-ways
+    title: One God, many ways
     levels:
       2: SGGS 885:20-21
       3: SGGS 885:20-25
-      4: SGGS 885:20-27
+      4: SGGS 885:22-31
   - id: city-without-sorrow
     title: The city without sorrow
     levels:
