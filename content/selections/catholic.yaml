@@ -37,7 +37,7 @@ selections:
       1: MAT 6:9b
       2: MAT 6:9b-11
       3: MAT 6:9b-13a
-      4: MAT 6:9-13a, 14
+      4: MAT 6:9b-13a, 14
   - id: hail-mary
     title: The meaning of the Hail Mary
     core: true
@@ -157,7 +157,7 @@ selections:
     core: true
     levels:
       1: 1CO 13:4a
-      2: 1CO 13:13
+      2: 1CO 13:4
       3: 1CO 13:4-8a
       4: 1CO 13:4-8a, 13
   - id: creation

@@ -132,7 +132,7 @@ selections:
     core: true
     levels:
       1: 1CO 13:4a
-      2: 1CO 13:13
+      2: 1CO 13:4
       3: 1CO 13:4-8a
       4: 1CO 13:4-8a, 13
   - id: god-is-love

@@ -5,6 +5,7 @@ works:
   1SA: { name: 1 Samuel }
   PSA: { name: Psalm }
   PRO: { name: Proverbs }
+  ISA: { name: Isaiah }
   MAT: { name: Matthew }
   LUK: { name: Luke }
   JHN: { name: John }
@@ -225,6 +226,19 @@ selections:
       2: PSA 100:1-2
       3: PSA 100:1-3
       4: PSA 100:1-5
+  - id: the-church
+    title: The Lord’s Church
+    levels:
+      4: AOF 1:5-7
+  - id: word-of-god
+    title: The word of God
+    levels:
+      2: AOF 1:8
+      3: AOF 1:8-9
+  - id: freedom-and-law
+    title: Freedom and the law
+    levels:
+      3: AOF 1:11-12
   - id: goodly-parents
     title: Nephi begins his record
     levels:
@@ -325,11 +339,11 @@ selections:
       2: MAT 7:7
       3: MAT 7:7-8
       4: MAT 7:7-11
-  - id: wise-builder
-    title: The house on the rock
+  - id: new-strength
+    title: God gives strength
     levels:
-      3: MAT 7:24-25
-      4: MAT 7:24-27
+      3: ISA 40:28-29
+      4: ISA 40:28-31
   - id: come-to-me
     title: Jesus gives rest
     levels:
