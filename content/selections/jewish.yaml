@@ -82,7 +82,7 @@ selections:
       1: PSA 23:1
       2: PSA 23:1-2
       3: PSA 23:1-3
-      4: PSA 23:1-4
+      4: PSA 23:1-6
   - id: my-help
     title: Where my help comes from
     core: true
@@ -343,7 +343,7 @@ selections:
     title: Hashem counts the stars
     levels:
       1: PSA 147:4
-      2: PSA 147:3-4
+      2: PSA 147:2-4
       3: PSA 147:1-4
       4: PSA 147:1-5, 7-8
   - id: earth-praises
