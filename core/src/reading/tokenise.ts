@@ -5,15 +5,39 @@ export interface Word {
   end: number;
 }
 
-const HAN = '\\u3007\\u3400-\\u9FFF\\uF900-\\uFAFF';
-const LETTER = `(?:(?![${HAN}])[\\p{L}\\p{N}]\\p{M}*)`;
-const WORD = new RegExp(`[${HAN}]|${LETTER}+(?:['’\\u200C\\u200D]${LETTER}+)*`, 'gu');
+/** Each is a word by itself: the Han characters, and ੴ. */
+const LOGOGRAMS =
+  '\\u3007\\u3400-\\u4DBF\\u4E00-\\u9FFF\\uF900-\\uFAFF\\u{20000}-\\u{323AF}\\u0A74';
+/** ﷺ and ﷻ are letters to Unicode, but a reader may say them in any language or pass over them. */
+const HONORIFICS = '\\uFDFA\\uFDFB';
+/** Uthmani script seats a few marks on a thin space in the middle of a word. */
+const MARKS = '(?:[\\u2009\\u200A\\u2060\\u200C\\u200D]{0,2}\\p{M})*';
+const LETTER = `(?![${LOGOGRAMS}${HONORIFICS}])[\\p{L}\\p{Nd}]${MARKS}`;
+/** A digit and the separator after it, as in 144,000, 144 000 and 3.5. */
+const DIGIT_GROUP = '\\p{Nd}(?:[.,٫٬](?=\\p{Nd})|[\\u00A0\\u202F](?=\\d{3})| (?=000))';
+/** A geresh belongs to its word, and keyboards type it and the gershayim as quotation marks. */
+const HEBREW_ABBREVIATION = `[א-ת]\\p{M}*׳|ה['’]|[א-ת]["״](?=[א-ת])`;
+const PIECE = `(?:${DIGIT_GROUP}|${HEBREW_ABBREVIATION}|${LETTER})+`;
+/** Apostrophes, the soft hyphen and the zero-width joiners. */
+const JOINERS = "'’‘\\u00AD\\u200C\\u200D";
+/** Nobody reads out ॥੧॥, ۝١ or ﴿١﴾. */
+const VERSE_NUMBER = '[॥۝﴿] ?\\p{Nd}+(?= ?[॥﴾])|۝\\p{Nd}+';
 
-export const tokenise = (text: string): Word[] =>
-  Array.from(text.matchAll(WORD), (match) => ({
-    text: match[0],
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
+/** The maqaf is not among these: the words that it links are separate words. */
+export const HYPHENS = '\\u2010\\u2011\\-';
+
+/** The source of a pattern for one word, which may also hold the given characters. */
+export const wordPattern = (inside = ''): string =>
+  `[${LOGOGRAMS}]|${PIECE}(?:[${JOINERS}${inside}]${PIECE})*`;
+
+const WORD = new RegExp(`(${VERSE_NUMBER})|${wordPattern(HYPHENS)}`, 'gu');
+
+export function tokenise(text: string): Word[] {
+  const words: Word[] = [];
+  for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
+    if (!match[1]) words.push({ text: match[0], start: match.index, end: WORD.lastIndex });
+  }
+  return words;
+}
 
 export const countWords = (text: string): number => tokenise(text).length;

@@ -1,0 +1,122 @@
+import type { Lexicon } from './lexicon';
+import type { Sound } from './sounds';
+
+// Mishearings cost a share of the letter's weight. A lost or a different letter costs all of it.
+/** A similar letter, such as p for b. */
+const SIMILAR_COST = 0.5;
+/** A letter too many costs less than a lost one, since all of the word may still be there. */
+const EXTRA_COST = 0.7;
+
+// Evidence is counted in letters: a long word is less likely than a short one to be heard by chance.
+/** What any word is worth on top of its letters. */
+const WORD_EVIDENCE = 2;
+/** Letters beyond these add nothing, so that no single word outweighs a phrase. */
+const MAX_LETTER_EVIDENCE = 6;
+/** The share of its evidence that a word loses when it is only just recognisable. */
+const DOUBT = 0.8;
+/** Taken off for finding two words in one token, so that a plainer explanation wins. */
+const MERGE_COST = 0.5;
+
+/** A word of the passage that is partly heard. */
+export interface Progress {
+  word: number;
+  sound: Sound;
+  /** The edit distance from what was heard to the word's first 0, 1, 2… letters. */
+  costs: readonly number[];
+  /** From the earlier words that ran into this one with no space between. */
+  evidence: number;
+}
+
+/** Told what a token turned out to be. */
+export interface Listener {
+  /** The token ends with a word, and `end` is the index after that word. */
+  finished(end: number, evidence: number): void;
+  /** The token ends inside a word, which the next token may complete. */
+  unfinished(progress: Progress): void;
+}
+
+function evidenceFor(sound: Sound, cost: number): number {
+  const full = WORD_EVIDENCE + Math.min(sound.codes.length, MAX_LETTER_EVIDENCE);
+  return full * (1 - (DOUBT * cost) / sound.allowance);
+}
+
+/** Moves `costs` on by one heard letter, and returns the lowest of them. */
+function hearLetter(costs: number[], sound: Sound, heard: Sound, at: number): number {
+  const { codes, groups, weights } = sound;
+  const code = heard.codes[at]!;
+  const group = heard.groups[at]!;
+  const heardWeight = heard.weights[at]!;
+  const extra = heardWeight * EXTRA_COST;
+  let diagonal = costs[0]!;
+  let cost = (costs[0] = diagonal + extra);
+  let lowest = cost;
+  // The hottest loop, and Hermes has no JIT to inline Math.min.
+  for (let i = 0; i < codes.length; i++) {
+    const weight = weights[i]!;
+    if (codes[i] !== code) {
+      diagonal +=
+        groups[i]! & group ? weight * SIMILAR_COST : weight > heardWeight ? weight : heardWeight;
+    }
+    cost += weight;
+    if (diagonal < cost) cost = diagonal;
+    diagonal = costs[i + 1]!;
+    if (diagonal + extra < cost) cost = diagonal + extra;
+    costs[i + 1] = cost;
+    if (cost < lowest) lowest = cost;
+  }
+  return lowest;
+}
+
+/** By the offset in a token at which a word ended, the best evidence up to there. */
+type Merges = Map<number, number>;
+
+function hearWord(
+  progress: Progress,
+  heard: Sound,
+  from: number,
+  listener: Listener,
+  merges?: Merges,
+): Merges | undefined {
+  const { word, sound, evidence } = progress;
+  const costs = progress.costs.slice();
+  const whole = sound.codes.length;
+  const last = heard.codes.length - 1;
+  for (let at = from; at <= last; at++) {
+    const before = costs[whole]!;
+    const lowest = hearLetter(costs, sound, heard, at);
+    if (lowest > sound.allowance) break;
+    const cost = costs[whole]!;
+    if (cost <= sound.allowance) {
+      const total = evidence + evidenceFor(sound, cost);
+      if (at === last) listener.finished(word + 1, total);
+      else if (cost < before && total > (merges?.get(at + 1) ?? -Infinity)) {
+        (merges ??= new Map()).set(at + 1, total);
+      }
+    }
+    if (at === last && lowest < cost) listener.unfinished({ word, sound, costs, evidence });
+  }
+  return merges;
+}
+
+/**
+ * Hears one token as the rest of a word, and as the words after it while letters are left over.
+ * Every letter of the token is charged to a word that counts, so "a" is not found in "banana".
+ */
+export function hearToken(
+  words: Lexicon['words'],
+  progress: Progress,
+  heard: Sound,
+  listener: Listener,
+): void {
+  let merges = hearWord(progress, heard, 0, listener);
+  for (let word = progress.word + 1; merges && word < words.length; word++) {
+    const starts = merges;
+    merges = undefined;
+    for (const [from, evidence] of starts) {
+      for (const sound of words[word]!) {
+        const next = { word, sound, costs: sound.unheard, evidence: evidence - MERGE_COST };
+        merges = hearWord(next, heard, from, listener, merges);
+      }
+    }
+  }
+}
