@@ -1,0 +1,1 @@
+export const TEST_LOGIN = { email: 'parent@example.com', password: 'light-the-lamp' };

@@ -1,0 +1,4 @@
+import { firstPasswordSchema } from '@lamplit/core';
+import { validator } from '../validate';
+
+export const validFirstPassword = validator(firstPasswordSchema);

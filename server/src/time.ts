@@ -1,0 +1,5 @@
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const after = (instant: Date, ms: number): Date => new Date(instant.getTime() + ms);
