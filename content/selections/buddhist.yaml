@@ -251,6 +251,10 @@ selections:
     levels:
       2: METTA 1
       3: METTA 1-2
+  - id: wish-no-harm
+    title: Wish no one harm
+    levels:
+      2: METTA 6
   - id: good-words
     title: Good words
     levels:
@@ -276,7 +280,7 @@ selections:
       1: DHP 118a
       2: DHP 118
   - id: body-speech-mind
-    title: Use them for good
+    title: Help, do not hurt
     levels:
       1: DHP 232b
       2: DHP 232

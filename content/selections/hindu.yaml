@@ -12,10 +12,11 @@ works:
   SAMUDRA-VASANE: { name: Samudra Vasane Devi, kind: meaning, cite: name }
   SARVA-MANGALA: { name: Sarva Mangala Mangalye, kind: meaning, cite: name }
   SHANTAKARAM: { name: Shantakaram, kind: meaning, cite: name }
+  TRYAMBAKAM: { name: Mahamrityunjaya Mantra, kind: meaning, cite: name }
   DYAUH-SHANTI: { name: Dyauh Shanti, kind: meaning, cite: name }
   BHADRAM: { name: Bhadram Karnebhih, kind: meaning, cite: name }
-  HANUMAN-CHALISA: { name: Hanuman Chalisa, kind: meaning, cite: name }
-  VAISHNAVA-JANA: { name: Vaishnava Jana To, kind: meaning, cite: name }
+  HANUMAN-CHALISA: { name: From the Hanuman Chalisa, kind: meaning, cite: name }
+  VAISHNAVA-JANA: { name: From Vaishnava Jana To, kind: meaning, cite: name }
   HITOPADESHA: { name: Hitopadesha, cite: name }
   GITA: { name: Bhagavad Gita }
   RV1: { name: 'Rig Veda, Book 1, Hymn' }
@@ -157,7 +158,7 @@ selections:
       3: GITA 7:7-8
       4: GITA 7:7-9
   - id: father-and-mother
-    title: Father and mother of all
+    title: Shri Krishna, father and mother
     core: true
     levels:
       1: GITA 9:17a
@@ -173,7 +174,7 @@ selections:
       3: GITA 4:38-39
       4: GITA 4:37-39
   - id: never-lost
-    title: Seeing God in everyone
+    title: Seeing Shri Krishna everywhere
     core: true
     levels:
       2: GITA 6:30
@@ -255,6 +256,10 @@ selections:
     title: The meaning of Shantakaram
     levels:
       4: SHANTAKARAM 1-4
+  - id: tryambakam
+    title: The meaning of Om Tryambakam
+    levels:
+      3: TRYAMBAKAM 1-2
   - id: dyauh-shanti
     title: The meaning of Dyauh Shanti
     levels:
@@ -344,14 +349,14 @@ selections:
       2: GITA 4:7
       3: GITA 4:7-8
   - id: source
-    title: The source of everything
+    title: Everything comes from Shri Krishna
     levels:
       1: GITA 10:8a
       2: GITA 10:8
       3: GITA 10:10-11
       4: GITA 10:8-11
   - id: self-in-all
-    title: The Self in every being
+    title: Shri Krishna in every being
     levels:
       1: GITA 10:20a
       2: GITA 10:20

@@ -33,12 +33,12 @@ selections:
       1: MODEH-ANI 1
       2: MODEH-ANI 1-2
   - id: torah-tzivah
-    title: The Torah is ours
+    title: The meaning of Torah Tzivah
     core: true
     levels:
       1: DEU 33:4
   - id: hamalach
-    title: Jacob blesses the children
+    title: The meaning of Hamalach Hagoel
     core: true
     levels:
       1: GEN 48:16a

@@ -48,12 +48,12 @@ works:
   SHAHADAH: { name: Shahadah, kind: meaning, cite: name }
 selections:
   - id: bismillah
-    title: In the name of Allah
+    title: The meaning of Bismillah
     core: true
     levels:
       1: Q1 1:1
   - id: fatihah
-    title: The Opening
+    title: The meaning of Al-Fatihah
     core: true
     levels:
       1: Q1 1:2
@@ -88,7 +88,7 @@ selections:
     levels:
       2: Q103 103:1-3
   - id: kursi
-    title: Ayat al-Kursi
+    title: The meaning of Ayat al-Kursi
     core: true
     levels:
       4: Q2 2:255
@@ -137,7 +137,7 @@ selections:
       3: Q94 94:1-6
       4: Q94 94:1-8
   - id: qadr
-    title: The Night of Honor
+    title: The Night of Power
     core: true
     levels:
       1: Q97 97:3
@@ -172,7 +172,6 @@ selections:
     title: A dua for my family
     core: true
     levels:
-      1: Q14 14:40a
       2: Q14 14:41
       3: Q14 14:40-41
       4: Q14 14:39-41
