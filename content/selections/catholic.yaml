@@ -157,7 +157,7 @@ selections:
     core: true
     levels:
       1: 1CO 13:4a
-      2: 1CO 13:4
+      2: 1CO 13:4-5
       3: 1CO 13:4-8a
       4: 1CO 13:4-8a, 13
   - id: creation
@@ -251,7 +251,7 @@ selections:
     levels:
       1: JHN 6:48
       2: JHN 6:35
-      4: JHN 6:32-35
+      4: JHN 6:32b-35
   - id: peters-answer
     title: Peter’s answer
     levels:
@@ -260,12 +260,12 @@ selections:
   - id: pentecost
     title: The Holy Spirit comes
     levels:
-      3: ACT 2:1-3
+      3: ACT 2:2-4
       4: ACT 2:1-4
   - id: kind-and-merciful
     title: Kind and merciful
     levels:
-      1: PSA 103:8
+      1: PSA 103:8a
       2: PSA 103:13
       3: PSA 103:8-11
       4: PSA 103:8-13

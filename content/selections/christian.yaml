@@ -132,11 +132,11 @@ selections:
     core: true
     levels:
       1: 1CO 13:4a
-      2: 1CO 13:4
+      2: 1CO 13:4-5
       3: 1CO 13:4-8a
       4: 1CO 13:4-8a, 13
   - id: god-is-love
-    title: God is love
+    title: Love comes from God
     core: true
     levels:
       1: 1JN 4:7a
@@ -195,7 +195,7 @@ selections:
       3: LUK 15:4-5
       4: LUK 15:4-6
   - id: birds-and-lilies
-    title: God cares for them all
+    title: Learning from nature
     core: true
     levels:
       1: MAT 6:28b
@@ -203,7 +203,7 @@ selections:
       3: MAT 6:28-29
       4: MAT 6:26-29
   - id: joy-and-peace
-    title: Joy and peace
+    title: Joy, prayer and peace
     core: true
     levels:
       1: PHP 4:4
@@ -314,7 +314,7 @@ selections:
       3: ISA 40:28-29
       4: ISA 40:28-31
   - id: i-will-help-you
-    title: God will help you
+    title: God is with you
     levels:
       1: ISA 41:10a
       3: ISA 41:10
@@ -333,11 +333,12 @@ selections:
   - id: fruit-of-the-spirit
     title: The fruit of the Spirit
     levels:
-      2: GAL 5:22-23
+      2: GAL 5:22b-23
   - id: be-kind
     title: Be kind
     levels:
-      2: EPH 4:32
+      1: EPH 4:32b
+      2: EPH 4:32b-32c
   - id: obey-your-parents
     title: Honor your parents
     levels:

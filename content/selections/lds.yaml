@@ -10,7 +10,6 @@ works:
   LUK: { name: Luke }
   JHN: { name: John }
   EPH: { name: Ephesians }
-  PHP: { name: Philippians }
   JAS: { name: James }
   1NE: { name: 1 Nephi }
   2NE: { name: 2 Nephi }
@@ -76,7 +75,7 @@ selections:
     title: Jesus visits the Nephites
     core: true
     levels:
-      1: 3NE 11:10
+      1: 3NE 11:11a
       2: 3NE 11:10-11a
       4: 3NE 11:10-11
   - id: learn-wisdom
@@ -235,6 +234,10 @@ selections:
     levels:
       2: AOF 1:8
       3: AOF 1:8-9
+  - id: gathering
+    title: The gathering of Israel
+    levels:
+      3: AOF 1:10
   - id: freedom-and-law
     title: Freedom and the law
     levels:
@@ -252,6 +255,11 @@ selections:
     title: We rejoice in Christ
     levels:
       3: 2NE 25:26
+  - id: follow-me
+    title: Following Jesus
+    levels:
+      1: 2NE 31:12c
+      2: 2NE 31:12b-12c
   - id: feast
     title: The words of Christ
     levels:
@@ -260,10 +268,6 @@ selections:
     title: Blessed and happy
     levels:
       4: MOSIAH 2:41
-  - id: baptism
-    title: The promise of baptism
-    levels:
-      3: MOSIAH 18:10
   - id: humble-and-gentle
     title: Humble and gentle
     levels:
@@ -277,7 +281,7 @@ selections:
     title: Small and simple things
     levels:
       1: ALMA 37:6b
-      3: ALMA 37:6
+      2: ALMA 37:6b-6c
   - id: the-rock
     title: Build on the rock
     levels:
@@ -291,7 +295,7 @@ selections:
     levels:
       1: 3NE 18:21a
   - id: brighter
-    title: Brighter and brighter
+    title: Light from God
     levels:
       1: DC 50:24a
       2: DC 50:24
@@ -306,13 +310,13 @@ selections:
     levels:
       1: DC 88:63a
   - id: love-one-another
-    title: Love one another
+    title: Living the gospel
     levels:
       2: DC 88:123
       3: DC 88:123-124
       4: DC 88:123-125
   - id: word-of-wisdom
-    title: Run and not be weary
+    title: The Word of Wisdom
     levels:
       3: DC 89:18-20
   - id: by-the-hand
@@ -320,10 +324,14 @@ selections:
     levels:
       2: DC 112:10
   - id: merry-or-sad
-    title: Happy or sad, pray
+    title: Praise and prayer
     levels:
       2: DC 136:28
       3: DC 136:28-29
+  - id: work-and-glory
+    title: God’s work and glory
+    levels:
+      2: MOSES 1:39b
   - id: one-heart
     title: One heart and one mind
     levels:
@@ -371,7 +379,3 @@ selections:
     levels:
       1: EPH 6:1
       3: EPH 6:1-3
-  - id: christ-strengthens-me
-    title: Christ makes me strong
-    levels:
-      1: PHP 4:13

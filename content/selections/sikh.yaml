@@ -15,13 +15,13 @@ selections:
       2: SGGS 1:1
       3: SGGS 1:1-4
   - id: always-true
-    title: Always true
+    title: The meaning of Japji Sahib's opening
     core: true
     levels:
       1: SGGS 1:3
       2: SGGS 1:3-4
   - id: air-water-earth
-    title: Air, water and earth
+    title: The meaning of Japji Sahib's ending
     core: true
     levels:
       1: SGGS 8:33
@@ -29,7 +29,7 @@ selections:
       3: SGGS 8:33-36
       4: SGGS 8:33-38
   - id: sohila
-    title: The bedtime song of praise
+    title: The meaning of Sohila's opening
     core: true
     levels:
       1: SGGS 12:27
