@@ -20,6 +20,8 @@ function configuredUrl(): string {
   return process.env.DATABASE_URL?.trim() || `postgres://${user}@127.0.0.1:5432/lamplit`;
 }
 
+export const nameOf = (url: string): string => decodeURI(new URL(url).pathname.slice(1));
+
 function urlOf(database: string): string {
   const url = new URL(configuredUrl());
   url.pathname = `/${database}`;
@@ -44,7 +46,7 @@ export async function ensureDevDatabase(): Promise<string> {
     await run(url, 'SELECT 1');
   } catch (error) {
     if (codeOf(error) !== NO_SUCH_DATABASE) unreachable(error);
-    await create(decodeURI(new URL(url).pathname.slice(1))).catch((failure: unknown) => {
+    await create(nameOf(url)).catch((failure: unknown) => {
       if (!ALREADY_CREATED.includes(codeOf(failure) ?? '')) unreachable(failure);
     });
   }

@@ -8,7 +8,7 @@ import { runProgram, stopRequested } from '../../server/src/process';
 import { Refusal } from '../../server/src/refusal';
 import { readSettings } from '../../server/src/settings';
 import { createAppleStandIn } from './appleStandIn';
-import { createScratchDatabase, ensureDevDatabase } from './database';
+import { createScratchDatabase, ensureDevDatabase, nameOf } from './database';
 import { createDevApp } from './devApp';
 import { createMailbox } from './mailbox';
 import { TEST_LOGIN } from './testLogin';
@@ -36,7 +36,7 @@ async function serve(databaseUrl: string, stop: Promise<unknown>): Promise<void>
       if (!(error instanceof Refusal && error.code === 'emailTaken')) throw error;
     });
     const listener = await listen(createDevApp(api, mailer.sent, apple), PORT, HOST);
-    console.log(`API: http://${HOST}:${listener.port}`);
+    console.log(`API: http://${HOST}:${listener.port}, database ${nameOf(databaseUrl)}`);
     console.log(`Test login: ${TEST_LOGIN.email} / ${TEST_LOGIN.password}`);
     await stop;
     await listener.drain();

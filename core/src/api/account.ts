@@ -19,7 +19,9 @@ const password = typed((text) => text.replace(/[\r\n]+$/, '').normalize('NFKC'))
 );
 const newPassword = password.min(PASSWORD_LENGTH.min, 'shortPassword');
 const code = typed(tidyDigits).regex(/^\d{6}$/, 'notCode');
-const secret = z.string('required').min(1, 'required').max(4096, 'tooLong');
+const secret = typed((text) => text)
+  .min(1, 'required')
+  .max(4096, 'tooLong');
 
 export const signupSchema = z.object({ email, password: newPassword });
 export const loginSchema = z.object({ email, password: password.min(1, 'required') });
