@@ -1,1 +1,2 @@
+export * from './familyPassage';
 export * from './settings';

@@ -1,1 +1,3 @@
+export * from './choose';
 export * from './passage';
+export * from './script';

@@ -40,5 +40,6 @@ export type Passage = z.infer<typeof passageSchema>;
 export const passageIdIn = (id: string, language: Language): string =>
   id.replace(/[^.]+$/, language);
 
-export const isRightToLeft = (language: Language): boolean =>
-  language === 'ar' || language === 'he';
+/** The Arabic Quran and Gurbani are recited by people only, a family's own copy of them included. */
+export const maySynthesise = ({ faith, language }: Pick<Cell, 'faith' | 'language'>): boolean =>
+  !(faith === 'muslim' && language === 'ar') && !(faith === 'sikh' && language === 'pa');

@@ -1,0 +1,3 @@
+export * from './attempt';
+export * from './stopwatch';
+export * from './verdict';
