@@ -1,16 +1,43 @@
 import type { Language } from '@lamplit/core';
+import type {
+  ExpoSpeechRecognitionErrorCode,
+  ExpoSpeechRecognitionOptions,
+} from 'expo-speech-recognition';
+
+export type RecogniserError = ExpoSpeechRecognitionErrorCode;
+
+export interface RecogniserResult {
+  isFinal: boolean;
+  results: { transcript: string }[];
+}
+
+interface Subscription {
+  remove(): void;
+}
+
+/** The part of expo-speech-recognition that the app uses. */
+export interface Recogniser {
+  start(options: ExpoSpeechRecognitionOptions): void;
+  stop(): void;
+  abort(): void;
+  addListener(name: 'start' | 'end', listener: () => void): Subscription;
+  addListener(name: 'result', listener: (event: RecogniserResult) => void): Subscription;
+  addListener(name: 'error', listener: (event: { error: RecogniserError }) => void): Subscription;
+  getMicrophonePermissionsAsync(): Promise<{ granted: boolean; canAskAgain: boolean }>;
+  requestMicrophonePermissionsAsync(): Promise<{ granted: boolean }>;
+}
+
+export interface SpeechModels {
+  isOnDevice(locale: string): Promise<boolean>;
+}
 
 /** What stands between a child and the microphone. Each needs something different from a parent. */
 export type SpeechObstacle = 'microphoneDenied' | 'dictationOff' | 'modelMissing';
 
-export type ListeningEnd =
-  | { reason: 'finished'; transcript: string }
-  /** A call, another app taking the microphone, or `cancel`. Never a failed reading. */
-  | { reason: 'interrupted' }
-  | { reason: SpeechObstacle };
+/** `interrupted` is a call, another app taking the microphone, or `cancel`: never a failed reading. */
+export type ListeningEnd = 'finished' | 'interrupted' | SpeechObstacle;
 
 export interface ListeningHandlers {
-  /** Once, when the microphone first opens. */
   onOpen(): void;
   /** Everything heard so far, each time it changes. */
   onTranscript(transcript: string): void;
@@ -25,8 +52,7 @@ export interface Listening {
 }
 
 export interface Speech {
-  /** Whether this phone can recognise the language without sending audio anywhere. */
-  hasModel(language: Language): Promise<boolean>;
-  /** Asks for the microphone if need be, and finishes by itself after ten minutes. */
+  /** What can be known without prompting or opening the microphone. */
+  findObstacle(language: Language): Promise<SpeechObstacle | null>;
   listen(language: Language, handlers: ListeningHandlers): Listening;
 }
