@@ -1,0 +1,47 @@
+import { isRightToLeft, type Passage, type ReadingScore } from '@lamplit/core';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { layOutWords } from './layOutWords';
+import { Word } from './Word';
+
+/** Short passages are for the youngest readers, and have room for bigger type. */
+const LARGE_UP_TO_WORDS = 20;
+
+interface Props {
+  passage: Passage;
+  score: ReadingScore | null;
+  markMissed: boolean;
+  onSay?(word: string): void;
+  onReach(view: View): void;
+}
+
+export function PassageText({ passage, score, markMissed, onSay, onReach }: Props) {
+  const { text, language, wordCount } = passage;
+  const lines = useMemo(() => layOutWords(text), [text]);
+  const unheard = markMissed ? 'missed' : 'unread';
+
+  return (
+    <View
+      testID="passage"
+      className="gap-3"
+      style={{ direction: isRightToLeft(language) ? 'rtl' : 'ltr' }}
+    >
+      {lines.map((line, number) => (
+        <View key={number} className="flex-row flex-wrap gap-0.5">
+          {line.map((laid) => (
+            <Word
+              key={laid.index}
+              laid={laid}
+              state={score?.matched[laid.index] ? 'heard' : unheard}
+              isNext={!markMissed && score?.position === laid.index}
+              language={language}
+              variant={wordCount <= LARGE_UP_TO_WORDS ? 'passageLarge' : 'passage'}
+              onSay={onSay}
+              onReach={onReach}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
