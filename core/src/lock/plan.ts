@@ -24,7 +24,6 @@ export interface LockPlanInputs extends LockInputs {
 
 /** All that iOS needs to hold the lock with the app closed. `LockPlan.swift` reads it. */
 export interface LockPlan extends LockRules {
-  version: 1;
   lockedTokens: readonly string[];
   allowedTokens: readonly string[];
   /** How far ahead of the clock the rules are read. */
@@ -42,7 +41,6 @@ export function buildLockPlan(now: Date, inputs: LockPlanInputs): LockPlan {
   const { lockedTokens, allowedTokens, shield } = inputs;
   const rules = lockRules(inputs);
   return {
-    version: 1,
     ...rules,
     lockedTokens,
     allowedTokens,
