@@ -21,19 +21,18 @@ export const WORK: Subject = ({ reference, work }) => [reference.work, work.name
  * same English: one id under two titles is two things to translate.
  */
 export function nameFinder(library: Library, faith: Faith, language: Language) {
-  const lenders = FAITHS.filter(
-    (other) => other !== faith && library.editionIds(faith, language).includes(other),
-  );
+  const lenders = new Map<string, Faith>();
+  for (const other of FAITHS) {
+    if (other === faith || !library.editionIds(faith, language).includes(other)) continue;
+    for (const theirs of library.selections(other)) {
+      lenders.set(TITLE(theirs).join(), other).set(WORK(theirs).join(), other);
+    }
+  }
+  const names = library.names(language);
   return (selection: Selection, subject: Subject): Name => {
     const [code, english] = subject(selection);
-    const agrees = (lender: Faith) =>
-      library
-        .selections(lender)
-        .map(subject)
-        .some((theirs) => theirs[0] === code && theirs[1] === english);
-    const names = library.names(language);
-    const own = `${faith}.${code}`;
-    const key = names.has(own) ? own : `${lenders.find(agrees) ?? faith}.${code}`;
+    const lender = names.has(`${faith}.${code}`) ? undefined : lenders.get([code, english].join());
+    const key = `${lender ?? faith}.${code}`;
     return { english, key, text: language === 'en' ? english : names.get(key) };
   };
 }

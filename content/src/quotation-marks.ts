@@ -20,7 +20,9 @@ function isSpelling(text: string, at: number, awaited?: string): boolean {
   const [before, after] = [text.charAt(at - 1), text.charAt(at + 1)];
   if (/\p{sc=Han}/u.test(before + after)) return false;
   if (mark === '"') return LETTER.test(before) && LETTER.test(after);
-  return LETTER.test(after) || (LETTER.test(before) && (awaited !== mark || before === 's'));
+  if (LETTER.test(after)) return true;
+  // Inside single marks, "ducks’" is a possessive only if a later mark is left to close them.
+  return LETTER.test(before) && (awaited !== mark || /^[^‘]*’(?!\p{L})/u.test(text.slice(at + 1)));
 }
 
 /**
@@ -53,5 +55,5 @@ export function balanceQuotationMarks(text: string, language: Language): string 
   if (strays.length === 0) return text + ending;
 
   const kept = text.split('').filter((_, at) => !strays.includes(at));
-  return kept.join('').replace(/^ +| +$| (?= )/gm, '') + ending;
+  return kept.join('').replace(/^ +| +$| (?=[ .,])/gm, '') + ending;
 }

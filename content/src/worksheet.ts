@@ -1,7 +1,7 @@
 import { FAITHS, type Faith, type Language } from '@lamplit/core';
 import type { Library } from './library';
 import { isCitedByPart } from './reference';
-import { buildShelf, type Line, type Shelf } from './shelf';
+import { buildShelf, type Entry, type Line, type Shelf } from './shelf';
 import { BIBLE } from './sources/books';
 
 /** Each file's lines by key, so that a row which several selections need is listed once. */
@@ -14,7 +14,12 @@ const LEGEND = [
   '# A comment gives the passage that a selection makes at each level, and each must stand alone.',
 ];
 
-const coreOf = ({ entries }: Shelf) => entries.filter(({ selection }) => selection.core);
+/** Each core selection's longest passage comes first, so that its verses are listed in order. */
+function coreOf({ entries }: Shelf): Entry[] {
+  const core = entries.filter(({ selection }) => selection.core);
+  const ids = new Set(core.map(({ selection }) => selection.id));
+  return [...ids].flatMap((id) => core.filter(({ selection }) => selection.id === id).reverse());
+}
 
 /** The English to translate from. Its parts are marked only where a core passage needs them. */
 async function englishFinder(library: Library, language: Language) {
@@ -22,13 +27,12 @@ async function englishFinder(library: Library, language: Language) {
   const uses = shelves.flatMap((shelf) =>
     coreOf(shelf).flatMap(({ lines }) => lines.map((line) => ({ faith: shelf.faith, ...line }))),
   );
-  return (faith: Faith, file: string, key: string): string => {
+  return (file: string, key: string): string | undefined => {
     const sharing = uses.filter(
       (use) => use.verse.key === key && fileFor(library, use.faith, language, use) === file,
     );
     const divided = sharing.find(({ verse }) => isCitedByPart(verse));
-    const whole = sharing[0] ?? uses.find((use) => use.faith === faith && use.verse.key === key);
-    return divided?.parts.join(' | ') ?? whole?.parts.join(' ') ?? '';
+    return divided?.parts.join(' | ') ?? sharing[0]?.parts.join(' ');
   };
 }
 
@@ -66,11 +70,11 @@ export async function makeWorksheet(
     for (const { selection, title, workName, lines } of coreOf(shelf)) {
       for (const name of [workName, title]) add(NAMES, name.key, name.english, name.text);
       for (const line of lines) {
-        const file = line.edition?.id ?? fileFor(library, faith, language, line);
-        if (!file || line.edition?.publisher) continue;
-        const { key } = line.verse;
+        const home = fileFor(library, faith, language, line);
+        if (!home || line.edition?.publisher) continue;
+        const file = line.edition?.id ?? home;
         add(file, describe(shelf, selection.id));
-        add(file, key, englishOf(faith, file, key), line.parts.join(' | '));
+        add(file, line.verse.key, englishOf(home, line.verse.key), line.parts.join(' | '));
       }
     }
   }

@@ -5,6 +5,7 @@ import { canonFaults } from './canon-rules';
 import { cellFaults } from './cell-rules';
 import { coverageFaults } from './coverage-rules';
 import { passageFaults } from './passage-rules';
+import { readingFaults } from './reading-rules';
 import { rowFaults } from './row-rules';
 
 /** Holds one tradition in one language to every rule. `check` and the tests both run this. */
@@ -22,6 +23,7 @@ export async function checkShelf(library: Library, faith: Faith, language: Langu
       ...canonFaults(shelf, library),
       ...passagesOf(shelf.entries).flatMap(passageFaults),
       ...cells.flatMap(({ cell, entries }) => cellFaults(cell, entries)),
+      ...readingFaults(cells.map(({ entries }) => passagesOf(entries))),
     ],
   };
 }

@@ -20,7 +20,7 @@ const SCRIPTS: Partial<Record<Language, string>> = {
 };
 const foreignLetters = remember((language: Language) => {
   const script = SCRIPTS[language] ?? 'Latin';
-  return new RegExp(`(?:(?![\\p{scx=${script}}\\p{sc=Inherited}])[\\p{L}\\p{M}])+`, 'u');
+  return new RegExp(`(?:(?![\\p{scx=${script}}\\p{sc=Inherited}ﷺ])[\\p{L}\\p{M}])+`, 'u');
 });
 
 // Digits, brackets, note signs, ellipses, cantillation, and the ornaments of a printed Quran.
