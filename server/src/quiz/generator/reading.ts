@@ -32,7 +32,7 @@ const LONGEST_CLAUSE = 12;
 
 const chineseWords = new Intl.Segmenter('zh', { granularity: 'word' });
 
-/** Words as a child sees them: core counts each Chinese character, and each side of a hyphen. */
+/** Words as a child sees them: core counts each Chinese character as one. */
 function spansOf({ text, language }: QuizRequest): Span[] {
   const starts =
     language === 'zh' && new Set(Array.from(chineseWords.segment(text), ({ index }) => index));
@@ -40,8 +40,7 @@ function spansOf({ text, language }: QuizRequest): Span[] {
   for (const token of tokenise(text)) {
     const last = spans.at(-1);
     const end = PAUSE_SIGN.test(token.text) ? token.end - 1 : token.end;
-    const gap = text.slice(last?.end, token.start);
-    if (last && (gap === '-' || (starts && !starts.has(token.start)))) last.end = end;
+    if (last && starts && !starts.has(token.start)) last.end = end;
     else spans.push({ start: token.start, end });
   }
   return spans;

@@ -13,13 +13,15 @@ const lowerCase = (text: string, language: Language) =>
   // Many times quicker than toLocaleLowerCase, which only Turkish would need.
   (language === 'tr' ? text.replaceAll('İ', 'i').replaceAll('I', 'ı') : text).toLowerCase();
 
-const PLAIN_LETTERS: Record<string, string> = { ё: 'е', '׳': '' };
+// The Quran's small alif is a full one in everyday spelling, but for a few words such as هذا.
+const SMALL_ALIF = /(?<!ى)\u0670(?!ذ|لِك|كِن|ه)/g;
 
 /** The form in which two spellings of a word are equal. It is never shown. */
 export const keyOf = (text: string, language: Language): string =>
-  withoutVowels(lowerCase(text, language))
+  withoutVowels(lowerCase(text, language).replace(SMALL_ALIF, 'ا'))
     .normalize()
-    .replace(/[ٱأإآё׳]/g, (letter) => PLAIN_LETTERS[letter] ?? 'ا');
+    .replace(/[ٱأإآ]/g, 'ا')
+    .replaceAll('ё', 'е');
 
 /** Every option opens with a capital, so that neither a name nor a first word stands out. */
 export const capitalised = (text: string, language: Language): string =>

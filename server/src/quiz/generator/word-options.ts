@@ -53,7 +53,7 @@ export function wordOptions(
   isAlsoRight: (key: string) => boolean,
 ): Draft | undefined {
   const { reading, random, answers, offered, lastResort } = asking;
-  const bare = withoutVowels(answer.text);
+  const bare = withoutVowels(answer.text) || answer.text;
   const vowelled = reading.vowelled && bare !== answer.text;
   const right = vowelled ? answer.text : bare;
 
