@@ -3,6 +3,7 @@ import { createAlignment } from './alignment';
 import type { Link } from './chains';
 import { trackRevisions } from './heard';
 import { buildLexicon } from './lexicon';
+import { findTerms } from './tokenise';
 
 export interface ReadingScore {
   /** From 0 to 100, unrounded. */
@@ -20,19 +21,27 @@ export interface ReadingFollower {
   update(heardSoFar: string): ReadingScore;
 }
 
-function toScore(last: Link, position: number, wordCount: number): ReadingScore {
+/** `firstWords` holds the index of each term's first word, and then the number of words. */
+function toScore(last: Link, next: number, firstWords: number[]): ReadingScore {
+  const wordCount = firstWords.at(-1)!;
   const matched = new Array<boolean>(wordCount).fill(false);
   let matchedCount = 0;
-  for (let link: Link | undefined = last; link; link = link.previous) {
-    for (let word = link.start; word < link.end; word++, matchedCount++) matched[word] = true;
+  for (let link = last; link.previous; link = link.previous) {
+    const end = firstWords[link.end]!;
+    for (let word = firstWords[link.start]!; word < end; word++, matchedCount++)
+      matched[word] = true;
   }
   // Multiplying first keeps a score that is exactly on a threshold from falling just under it.
   const matchPct = wordCount === 0 ? 0 : (matchedCount * 100) / wordCount;
-  return { matchPct, matchedCount, wordCount, matched, position };
+  return { matchPct, matchedCount, wordCount, matched, position: firstWords[next]! };
 }
 
 export function followReading(text: string, language: Language): ReadingFollower {
-  const lexicon = buildLexicon(text, language);
+  const terms = findTerms(text);
+  const firstWords = [0];
+  terms.forEach((term, index) => firstWords.push(firstWords[index]! + term.words.length));
+  const printed = terms.map((term) => term.text);
+  const lexicon = buildLexicon(printed, language);
   const alignment = createAlignment(lexicon);
   const revise = trackRevisions();
   return {
@@ -41,7 +50,7 @@ export function followReading(text: string, language: Language): ReadingFollower
       alignment.rewind(kept);
       for (const token of added) alignment.push(token);
       const { last, position } = alignment.conclude();
-      return toScore(last, position, lexicon.words.length);
+      return toScore(last, position, firstWords);
     },
   };
 }

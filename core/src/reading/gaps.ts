@@ -1,27 +1,25 @@
-// What a break in the reading costs, in the evidence that words earn (3 to 8 each). A cost never
-// lowers the score. It decides whether the words after the break are reading or coincidence.
+// What a break in the reading costs, in the evidence that clear words earn (3 to 8 each). A cost
+// never lowers the score. It decides whether the words after the break are reading or coincidence.
 
-/** Each token between two neighbouring words: a filler, a repeat or a false start. */
-const FILLER_COST = 1.5;
-/** The most for carrying on at the same word, however much was said in between. */
-const PAUSE_COST = 7;
+/** One stray token between two neighbouring words. Any word outweighs it. */
+const INTERRUPTION_COST = 2.8;
+/** Each doubling of the stray tokens, since twice the talk holds twice the coincidences. */
+const DOUBLING_COST = 2;
 /** Each word passed over in silence. Any word outweighs two of these. */
-const SKIPPED_WORD_COST = 1.2;
-/** The most for going straight on at a later word. Two words outweigh it, and one never does. */
-const SKIP_COST = 9;
+const SKIPPED_WORD_COST = 1.4;
 /** Each word in whose place something else was heard. */
-const MISHEARD_WORD_COST = 2;
-/** The most for other speech and then a later word. It takes a phrase, which chatter lacks. */
-const JUMP_COST = 18;
-const OPEN_COST = 0;
+const MISHEARD_WORD_COST = 5;
+/** The most for going on at a later word, however far on. It takes two words to outweigh it. */
+const JUMP_COST = 9;
 
-/** The cost of leaving out `words` of the passage and `tokens` of the transcript at one place. */
-export function gapCost(words: number, tokens: number): number {
-  if (words === 0) return Math.min(PAUSE_COST, tokens * FILLER_COST);
-  if (tokens === 0) return Math.min(SKIP_COST, words * SKIPPED_WORD_COST);
-  const cost =
-    words > tokens
-      ? tokens * MISHEARD_WORD_COST + (words - tokens) * SKIPPED_WORD_COST
-      : words * MISHEARD_WORD_COST + (tokens - words) * FILLER_COST;
-  return Math.min(JUMP_COST, OPEN_COST + cost);
+/** The cost of leaving out `words` of the passage at a place where `strays` tokens were heard. */
+export function gapCost(words: number, strays: number): number {
+  if (strays === 0) return Math.min(JUMP_COST, words * SKIPPED_WORD_COST);
+  const pause = INTERRUPTION_COST + DOUBLING_COST * Math.log2(strays);
+  if (words === 0) return pause;
+  const wordByWord =
+    words > strays
+      ? strays * MISHEARD_WORD_COST + (words - strays) * SKIPPED_WORD_COST
+      : words * MISHEARD_WORD_COST + (strays - words) * INTERRUPTION_COST;
+  return Math.min(pause + JUMP_COST, wordByWord);
 }

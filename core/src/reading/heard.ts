@@ -1,8 +1,8 @@
-import { wordPattern } from './tokenise';
+import { WORD_PATTERN } from './tokenise';
 
 /** Android writes a word that it finds rude as its first letter and asterisks. */
 const MASKED = '\\p{L}\\*{2,}\\p{L}*';
-const TOKEN = new RegExp(`${MASKED}|${wordPattern()}`, 'gu');
+const TOKEN = new RegExp(`${MASKED}|${WORD_PATTERN}`, 'gu');
 /** The pattern looks at most this many code units past a token to decide that it has ended. */
 const LOOKAHEAD = 4;
 

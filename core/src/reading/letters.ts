@@ -5,7 +5,9 @@ import type { Sound } from './sounds';
 /** A similar letter, such as p for b. */
 const SIMILAR_COST = 0.5;
 /** A letter too many costs less than a lost one, since all of the word may still be there. */
-const EXTRA_COST = 0.7;
+const EXTRA_COST = 0.55;
+/** The start of a word waits for its end unless more than this share of it is misheard. */
+const SPLIT_TOLERANCE = 0.8;
 
 // Evidence is counted in letters: a long word is less likely than a short one to be heard by chance.
 /** What any word is worth on top of its letters. */
@@ -13,9 +15,11 @@ const WORD_EVIDENCE = 2;
 /** Letters beyond these add nothing, so that no single word outweighs a phrase. */
 const MAX_LETTER_EVIDENCE = 6;
 /** The share of its evidence that a word loses when it is only just recognisable. */
-const DOUBT = 0.8;
+const DOUBT = 0.9;
 /** Taken off for finding two words in one token, so that a plainer explanation wins. */
-const MERGE_COST = 0.5;
+const MERGE_COST = 1.5;
+/** Likewise for finding one word in two tokens. */
+const SPLIT_COST = 1;
 
 /** A word of the passage that is partly heard. */
 export interface Progress {
@@ -93,7 +97,13 @@ function hearWord(
         (merges ??= new Map()).set(at + 1, total);
       }
     }
-    if (at === last && lowest < cost) listener.unfinished({ word, sound, costs, evidence });
+    if (
+      at === last &&
+      lowest < cost &&
+      lowest <= sound.unheard[costs.lastIndexOf(lowest)]! * SPLIT_TOLERANCE
+    ) {
+      listener.unfinished({ word, sound, costs, evidence: evidence - SPLIT_COST });
+    }
   }
   return merges;
 }
@@ -108,8 +118,15 @@ export function hearToken(
   heard: Sound,
   listener: Listener,
 ): void {
+  // A token that is exactly one word lends no letters to the words beside it.
+  const { sound: first } = progress;
+  if (first.letters === heard.letters && progress.costs === first.unheard) {
+    listener.finished(progress.word + 1, evidenceFor(first, 0));
+    return;
+  }
   let merges = hearWord(progress, heard, 0, listener);
   for (let word = progress.word + 1; merges && word < words.length; word++) {
+    if (words[word]!.some((sound) => sound.letters === heard.letters)) return;
     const starts = merges;
     merges = undefined;
     for (const [from, evidence] of starts) {

@@ -1,6 +1,5 @@
 import type { Language } from '../passage';
 import { soundsOf, type Sound } from './sounds';
-import { tokenise } from './tokenise';
 
 /** Words are looked up by this many opening letters, so a wrong ending or a merge still finds them. */
 const KEY_LENGTH = 3;
@@ -17,8 +16,7 @@ export interface Lexicon {
   placesOf(sound: Sound): readonly number[] | undefined;
 }
 
-export function buildLexicon(text: string, language: Language): Lexicon {
-  const printed = tokenise(text).map((word) => word.text);
+export function buildLexicon(printed: string[], language: Language): Lexicon {
   const words = printed.map((word) => soundsOf(word, language));
   const places = new Map<string, number[]>();
   words.forEach((sounds, index) => {

@@ -4,8 +4,8 @@ import { spellNumbers } from './numbers';
 import { SPELLINGS, type Spelling } from './spelling';
 import { HYPHENS } from './tokenise';
 
-/** A word counts when no more than this share of it is misheard. */
-const TOLERANCE = 0.4;
+/** A word counts when at most this share of it is misheard. At 0.42, दो would pass for दी. */
+const TOLERANCE = 0.41;
 /** In a one-syllable word that leaves room for a similar sound, but not for a different one. */
 const SYLLABLE_TOLERANCE = 0.3;
 /** What a vowel or another faint letter weighs beside a consonant's 1. */

@@ -5,9 +5,9 @@ export interface Word {
   end: number;
 }
 
-/** Each is a word by itself: the Han characters, and ੴ. */
-const LOGOGRAMS =
-  '\\u3007\\u3400-\\u4DBF\\u4E00-\\u9FFF\\uF900-\\uFAFF\\u{20000}-\\u{323AF}\\u0A74';
+const HAN = '\\u3007\\u3400-\\u4DBF\\u4E00-\\u9FFF\\uF900-\\uFAFF\\u{20000}-\\u{323AF}';
+/** Each of these is a word by itself. */
+const LOGOGRAMS = `${HAN}ੴ`;
 /** ﷺ and ﷻ are letters to Unicode, but a reader may say them in any language or pass over them. */
 const HONORIFICS = '\\uFDFA\\uFDFB';
 /** Uthmani script seats a few marks on a thin space in the middle of a word. */
@@ -26,18 +26,36 @@ const VERSE_NUMBER = '[॥۝﴿] ?\\p{Nd}+(?= ?[॥﴾])|۝\\p{Nd}+';
 /** The maqaf is not among these: the words that it links are separate words. */
 export const HYPHENS = '\\u2010\\u2011\\-';
 
-/** The source of a pattern for one word, which may also hold the given characters. */
-export const wordPattern = (inside = ''): string =>
-  `[${LOGOGRAMS}]|${PIECE}(?:[${JOINERS}${inside}]${PIECE})*`;
+export const WORD_PATTERN = `[${LOGOGRAMS}]|${PIECE}(?:[${JOINERS}${HYPHENS}]${PIECE})*`;
 
-const WORD = new RegExp(`(${VERSE_NUMBER})|${wordPattern(HYPHENS)}`, 'gu');
+const WORD = new RegExp(`(${VERSE_NUMBER})|${WORD_PATTERN}`, 'gu');
+const HAS_HAN = new RegExp(`[${HAN}]`, 'u');
 
-export function tokenise(text: string): Word[] {
-  const words: Word[] = [];
-  for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
-    if (!match[1]) words.push({ text: match[0], start: match.index, end: WORD.lastIndex });
-  }
-  return words;
+const characters = ({ text, start }: Word): Word[] =>
+  Array.from(text.matchAll(/[\p{L}\p{Nd}]\p{M}*/gu), (match) => ({
+    text: match[0],
+    start: start + match.index,
+    end: start + match.index + match[0].length,
+  }));
+
+/** What is heard as a whole. It is one word, except that in Chinese each digit of a number is one. */
+export interface Term {
+  text: string;
+  words: Word[];
 }
+
+export function findTerms(text: string): Term[] {
+  const isChinese = HAS_HAN.test(text);
+  const terms: Term[] = [];
+  for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
+    if (match[1]) continue;
+    const word = { text: match[0], start: match.index, end: WORD.lastIndex };
+    const words = isChinese && /\p{Nd}/u.test(word.text) ? characters(word) : [word];
+    terms.push({ text: word.text, words });
+  }
+  return terms;
+}
+
+export const tokenise = (text: string): Word[] => findTerms(text).flatMap((term) => term.words);
 
 export const countWords = (text: string): number => tokenise(text).length;

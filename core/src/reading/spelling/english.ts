@@ -20,16 +20,16 @@ const VARIANTS = table(ARCHAIC + RESPELT);
 
 /** Endings with a second spoken or written form: contractions, and verbs like maketh and makest. */
 const ENDINGS: Rules = [
-  [/^can't$/, 'cannot'],
-  [/^won't$/, 'willnot'],
-  [/n't$/, 'not'],
-  [/'m$/, 'am'],
-  [/'re$/, 'are'],
-  [/'ve$/, 'have'],
-  [/'ll$/, 'will'],
-  [/'d$/, 'would'],
-  [/^let's$/, 'letus'],
-  [/^(s?he|it|that|t?here|what|who)'s$/, '$1is'],
+  [/^can't$/, 'can not'],
+  [/^won't$/, 'will not'],
+  [/n't$/, ' not'],
+  [/'m$/, ' am'],
+  [/'re$/, ' are'],
+  [/'ve$/, ' have'],
+  [/'ll$/, ' will'],
+  [/'d$/, ' would'],
+  [/^let's$/, 'let us'],
+  [/^(s?he|it|that|t?here|what|who)'s$/, '$1 is'],
   [/(..)eth$/, '$1es'],
   [/(...)eth$/, '$1s'],
 ];
@@ -50,7 +50,7 @@ const SOUNDS: Rules = [
   [/([aeiouy].*[^aeiou])e([ds]?)$/, '$1$2'],
   [/e[ae]|ie/g, 'i'],
   [/[ae][iy]/g, 'a'],
-  [/o[aeuw]|oh$/g, 'o'],
+  [/o[aeuw]|oh$|a[uw](?![aeiou])|al(?=k)/g, 'o'],
   [/(.)y/g, '$1i'],
 ];
 

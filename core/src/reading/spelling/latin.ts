@@ -19,15 +19,14 @@ export function unaccented(word: string): string {
 /** A language in Latin letters. `variants` gives a word's other spoken forms, in its own spelling. */
 export function latin(rules: Rules, variants: (word: string) => string[] = () => []): Spelling {
   const allRules = [...rules, DOUBLED_LETTER];
+  const foldWord = (word: string) => rewrite(unaccented(word), allRules);
   return {
     alike: ALIKE,
     faint: 'aeiouh',
-    fold(word) {
-      const plain = unaccented(word);
-      return [plain, ...(DIVINE_NAMES.get(plain) ?? []), ...variants(word).map(unaccented)].map(
-        (form) => rewrite(form, allRules) || form,
-      );
-    },
+    fold: (word) =>
+      [word, ...(DIVINE_NAMES.get(unaccented(word)) ?? []), ...variants(word)].map((form) =>
+        form.split(' ').map(foldWord).join(''),
+      ),
   };
 }
 

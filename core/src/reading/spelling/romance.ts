@@ -41,7 +41,7 @@ export const italian = latin([
 
 export const french = latin(
   [
-    [/^([cdlmnst]|qu)?(?:est?|et)$/, '$1ai'],
+    [/^([cdlmnst]|qu)?(?:est?|et)$/, '$1ei'],
     [/(..)(?:e[rz]|ai(?:ent|[st]))$/, '$1e'],
     // Silent endings: aime, aimes, aimé and aimées all end up the same.
     [/(..)[sx]$/, '$1'],
