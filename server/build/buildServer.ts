@@ -1,4 +1,4 @@
-import { cp, rm, writeFile } from 'node:fs/promises';
+import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Passage } from '@lamplit/core';
@@ -7,12 +7,22 @@ import manifest from '../package.json';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url).href);
 
+/** The folder is installed away from the lockfile, so its manifest names the tested versions. */
+async function pinnedDependencies(): Promise<Record<string, string>> {
+  const { packages } = JSON.parse(await readFile(join(ROOT, 'package-lock.json'), 'utf8'));
+  const locked = (path: string) => (packages[`server/${path}`] ?? packages[path]).version;
+  return Object.fromEntries(
+    Object.keys(manifest.dependencies).map((name) => [name, locked(`node_modules/${name}`)]),
+  );
+}
+
 /**
  * Writes a folder that runs anywhere once its dependencies are installed, and returns the source
  * files that went into it. The catalogue goes in as data, so the scripture packages stay behind.
  */
 export async function buildServer(outdir: string, catalogue: Passage[]): Promise<string[]> {
-  const { name, version, type, dependencies } = manifest;
+  const { name, version, type } = manifest;
+  const dependencies = await pinnedDependencies();
   await rm(outdir, { recursive: true, force: true });
 
   const { metafile } = await build({

@@ -1,5 +1,5 @@
 import express, { type Express, type RequestHandler } from 'express';
-import helmet from 'helmet';
+import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import type { Context } from './context';
@@ -24,7 +24,8 @@ export function createApp(context: Context, trustedProxies: TrustedProxies): Exp
   app.set('trust proxy', trustedProxies);
   app.disable('etag');
   app.disable('x-powered-by');
-  app.use(helmet(), neverCached);
+  // Helmet's other headers protect web pages, and this server has none.
+  app.use(strictTransportSecurity(), xContentTypeOptions(), neverCached);
 
   // These come before the request log, so that a child's reading leaves no line in it.
   app.use(passageRoutes(context), quizRoutes(context), healthRoutes(context));

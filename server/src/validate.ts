@@ -44,13 +44,15 @@ export const validator =
     return result.data;
   };
 
-/** One of a fixed set, in any case or script of digits, and with stray spaces. */
+/** One of a fixed set, in any case, width or script of digits, and with stray spaces. */
+export function tidyChoice(value: unknown): unknown {
+  if (typeof value !== 'string') return value;
+  const choice = toAsciiDigits(tidyLine(value).normalize('NFKC')).toLowerCase();
+  return /^\d+$/.test(choice) ? Number(choice) : choice;
+}
+
 export const looseChoice = <Schema extends z.ZodType>(choices: Schema) =>
-  z.preprocess((value) => {
-    if (typeof value !== 'string') return value;
-    const choice = toAsciiDigits(tidyLine(value)).toLowerCase();
-    return /^\d+$/.test(choice) ? Number(choice) : choice;
-  }, choices);
+  z.preprocess(tidyChoice, choices);
 
 export function wholeNumber(min: number, max: number) {
   const complaint = `must be a whole number from ${min} to ${max}`;

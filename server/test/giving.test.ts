@@ -45,7 +45,7 @@ describe('the cause', () => {
 
   it('needs no city, and drops the name and city for the nonprofit', async () => {
     const parent = await parentGivingTo(CHAPEL);
-    expect(await choose(parent, { ...CHAPEL, type: 'nonprofit' })).toMatchObject(NONPROFIT);
+    expect(await choose(parent, { ...CHAPEL, type: ' Ｎonprofit' })).toMatchObject(NONPROFIT);
     for (const city of [undefined, null, '  ']) {
       expect((await choose(parent, { ...CHAPEL, city })).city).toBeNull();
     }

@@ -12,10 +12,10 @@ import { buildCatalogue } from '@lamplit/content';
 import { cellKey, DIFFICULTIES, FAITHS, LANGUAGES } from '@lamplit/core';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { createScratchDatabase } from '../../dev/server/database';
 import { buildServer } from '../build/buildServer';
 import { SENTENCE } from './support/catalogue';
 import { clientOf, newEmail, PASSWORD, times } from './support/client';
-import { createScratchDatabase } from '../../dev/server/database';
 
 const catalogue = await buildCatalogue();
 const folder = await mkdtemp(join(tmpdir(), 'lamplit-server-'));

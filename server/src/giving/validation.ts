@@ -1,4 +1,10 @@
 import { causeChoiceSchema } from '@lamplit/core';
-import { validator } from '../validate';
+import { z } from 'zod';
+import { tidyChoice, validator } from '../validate';
 
-export const validCauseChoice = validator(causeChoiceSchema);
+export const validCauseChoice = validator(
+  z
+    .looseObject({})
+    .transform((body): unknown => ({ ...body, type: tidyChoice(body.type) }))
+    .pipe(causeChoiceSchema),
+);

@@ -1,6 +1,6 @@
 import { afterAll, beforeEach, onTestFinished } from 'vitest';
-import { createMailbox } from '../../../dev/server/mailbox';
 import { createScratchDatabase } from '../../../dev/server/database';
+import { createMailbox } from '../../../dev/server/mailbox';
 import { openApi, type ApiOptions } from '../../src/api';
 import { listen } from '../../src/http/listen';
 import { createLog } from '../../src/log';
