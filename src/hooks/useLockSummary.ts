@@ -7,11 +7,12 @@ export function useLockSummary() {
   const { t } = useTranslation();
   const format = useFormat();
   const { lock, now } = useLock();
-  const endless = t(lock.state === 'locked' ? 'lock.always' : 'lock.unscheduled');
+  const whileLocked = lock.reason === 'firm' ? 'schedule.legendFirm' : 'lock.always';
+  const endless = t(lock.state === 'locked' ? whileLocked : 'lock.unscheduled');
 
   return {
     lock,
     title: t(lock.reason === 'paused' ? 'lock.paused' : `lock.${lock.state}`),
-    detail: lock.until ? t('lock.until', { time: format.upcoming(lock.until, now) }) : endless,
+    detail: lock.until ? format.until(lock.until, now) : endless,
   };
 }

@@ -14,7 +14,6 @@ export function createFormat(
   const hourCycle = uses24HourClock === null ? undefined : uses24HourClock ? 'h23' : 'h12';
   const clock = { hour: 'numeric', minute: '2-digit', hourCycle } as const;
   const time = dates(clock);
-  const dayAndTime = dates({ weekday: 'long', ...clock });
   const dateAndTime = dates({ day: 'numeric', month: 'short', ...clock });
   const weekdays = { short: dates({ weekday: 'short' }), long: dates({ weekday: 'long' }) };
   const plain = numbers();
@@ -29,8 +28,12 @@ export function createFormat(
     weekOrder: Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7),
     weekday: (day: number, length: 'short' | 'long') => weekdays[length].format(inPlainWeek(day)),
     timeOfDay: (timeOfDay: string) => time.format(inPlainWeek(0, timeOfDay)),
-    /** A time to come, with its day unless that is today. */
-    upcoming: (date: Date, now: Date) => (isSameDay(date, now) ? time : dayAndTime).format(date),
+    time: (iso: string) => time.format(new Date(iso)),
+    until: (date: Date, now: Date) =>
+      t(isSameDay(date, now) ? 'lock.until' : 'lock.untilDay', {
+        day: weekdays.long.format(date),
+        time: time.format(date),
+      }),
     moment: (iso: string) => dateAndTime.format(new Date(iso)),
     date: (iso: string) =>
       dates({ day: 'numeric', month: 'long', year: 'numeric' }).format(new Date(iso)),

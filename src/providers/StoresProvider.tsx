@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
-import { useEffect, type PropsWithChildren } from 'react';
+import { useEffect, useLayoutEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../components/common/Button';
@@ -24,7 +24,8 @@ export function StoresProvider({ services, children }: PropsWithChildren<{ servi
   });
   const stores = launch.data?.[0];
 
-  useEffect(() => stores && startUpkeep(stores), [stores]);
+  // A layout effect runs before the screens' own, so their first requests know if the phone is online.
+  useLayoutEffect(() => stores && startUpkeep(stores), [stores]);
   useEffect(() => {
     if (!launch.isPending) void hideAsync();
   }, [launch.isPending]);

@@ -25,12 +25,16 @@ export interface ChoicesProps<Value> {
 export function Choices<Value extends string | number>(props: ChoicesProps<Value>) {
   const { label, options, value, onChange, disabled, tiles, language } = props;
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-3">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap justify-between gap-y-2.5"
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         const look = chosen ? 'border-action bg-action-tint' : 'border-line bg-card';
         const shape = tiles
-          ? 'min-w-[47%] max-w-full grow justify-center px-2 py-5'
+          ? 'min-w-[48.5%] max-w-full justify-center px-2 py-5'
           : 'w-full px-4 py-3';
         return (
           <Touchable

@@ -27,7 +27,7 @@ export function PassageText({ passage, score, markMissed, onSay, onReach }: Prop
       style={{ direction: isRightToLeft(language) ? 'rtl' : 'ltr' }}
     >
       {lines.map((line, number) => (
-        <View key={number} className="flex-row flex-wrap gap-0.5">
+        <View key={number} className="flex-row flex-wrap gap-x-0.5 gap-y-1">
           {line.map((laid) => (
             <Word
               key={laid.index}

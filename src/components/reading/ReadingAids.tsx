@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMeaning } from '../../hooks/usePassages';
@@ -8,8 +8,8 @@ import { Group } from '../common/Group';
 import { Sheet } from '../common/Sheet';
 import { PassageQuote } from './PassageQuote';
 
-/** Hearing the passage first, and seeing what it means. */
-export function ReadingAids({ reader }: { reader: Reader }) {
+/** Hearing the passage first, seeing what it means, and any buttons passed in. */
+export function ReadingAids({ reader, children }: PropsWithChildren<{ reader: Reader }>) {
   const { t } = useTranslation();
   const { passage, speaking, canSpeak } = reader;
   const meaning = useMeaning(passage);
@@ -20,7 +20,7 @@ export function ReadingAids({ reader }: { reader: Reader }) {
     disabled: reader.microphone !== 'off',
   } as const;
 
-  if (!canSpeak && !meaning) return null;
+  if (!canSpeak && !meaning && !children) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
       {canSpeak && (
@@ -39,6 +39,7 @@ export function ReadingAids({ reader }: { reader: Reader }) {
           onPress={() => setExplaining(true)}
         />
       )}
+      {children}
       {meaning && explaining && (
         <Sheet title={meaning.title} onClose={() => setExplaining(false)}>
           <Group>

@@ -6,12 +6,11 @@ import { useFormat } from '../../hooks/useLocale';
 import type { Reader } from '../../hooks/useReader';
 import { CARD } from '../common/Group';
 import { Notice } from '../common/Notice';
-import { ProgressBar } from '../common/ProgressBar';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
-import { Lamp } from '../lamp/Lamp';
 import { PassageText } from './PassageText';
 import { ReadingAids } from './ReadingAids';
+import { ReadingLamp } from './ReadingLamp';
 import { SourceLine } from './SourceLine';
 import { SpeechProblem } from './SpeechProblem';
 
@@ -22,14 +21,15 @@ interface Props extends PropsWithChildren {
   reader: Reader;
   title: string;
   footer: ReactNode;
+  /** Buttons for a child who is stuck. */
+  help?: ReactNode;
 }
 
 /** The lamp, the passage and how the last try went: all that the real and the trial reading share. */
-export function ReadingFrame({ reader, title, footer, children }: Props) {
+export function ReadingFrame({ reader, title, footer, help, children }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { passage, score, last, problem } = reader;
-  const share = score ? score.matchPct / 100 : 0;
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const animated = !useReducedMotion();
@@ -47,20 +47,13 @@ export function ReadingFrame({ reader, title, footer, children }: Props) {
     if (last || problem) scroll.current?.scrollTo({ y: 0, animated });
   }, [last, problem, animated]);
 
-  const lamp = (
-    <View className="flex-row items-center gap-3 rounded-3xl bg-child-tint py-1 pe-5 ps-2">
-      <Lamp brightness={share} size={80} />
-      <View className="flex-1 gap-2 py-1">
-        <Text variant="strong">
-          {t(`reading.status.${reader.speaking ? 'speaking' : reader.microphone}`)}
-        </Text>
-        <ProgressBar label={t('reading.progress')} value={share} />
-      </View>
-    </View>
-  );
-
   return (
-    <Screen title={title} pinned={lamp} footer={footer} scrollRef={scroll}>
+    <Screen
+      title={title}
+      pinned={<ReadingLamp reader={reader} />}
+      footer={footer}
+      scrollRef={scroll}
+    >
       <View ref={content} collapsable={false} className="gap-3">
         {problem && <SpeechProblem problem={problem} language={passage.language} />}
         {last && last.outcome !== 'passed' && (
@@ -72,7 +65,7 @@ export function ReadingFrame({ reader, title, footer, children }: Props) {
           />
         )}
         {children}
-        <ReadingAids reader={reader} />
+        <ReadingAids reader={reader}>{help}</ReadingAids>
         <View className={`p-3 ${CARD}`}>
           <PassageText
             passage={passage}

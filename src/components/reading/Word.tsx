@@ -7,10 +7,10 @@ import type { LaidWord } from './layOutWords';
 
 export type WordState = 'unread' | 'heard' | 'missed';
 
-// The outline tells the states apart for a child who cannot tell the colours apart.
+// The underline and the dots tell the states apart for a child who cannot tell the colours apart.
 const LOOKS: Record<WordState, string> = {
   unread: 'border-solid border-transparent bg-transparent',
-  heard: 'border-solid border-child-ink bg-child',
+  heard: 'border-solid border-transparent border-b-child-on bg-child',
   missed: 'border-dotted border-parent bg-parent-tint',
 };
 
@@ -55,7 +55,7 @@ export const Word = memo(function Word({
       accessibilityLanguage={language}
       hitSlop={{ left: 4, right: 4 }}
       onPress={() => onSay?.(word)}
-      className={`max-w-full justify-center rounded-xl border-2 px-0.5 py-px active:opacity-70 ${LOOKS[state]}`}
+      className={`max-w-full justify-center rounded-lg border-2 px-0.5 py-px active:opacity-70 ${LOOKS[state]}`}
     >
       <Text variant={variant} language={language} color={state === 'heard' ? 'child-on' : 'ink'}>
         {shown}

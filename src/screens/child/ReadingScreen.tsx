@@ -1,7 +1,6 @@
 import { FAILS_BEFORE_HELP, type Passage, type ReadingAttempt } from '@lamplit/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { RewardNote } from '../../components/child/RewardNote';
 import { Button } from '../../components/common/Button';
 import { Failure } from '../../components/common/Failure';
@@ -69,28 +68,29 @@ function Reading({ passage, onAnother }: { passage: Passage; onAnother(): void }
       <MicrophoneButton reader={reader} onStart={read} settling={submit.busy || attempt?.passed} />
     );
 
-  return (
-    <ReadingFrame reader={reader} title={passage.title} footer={footer}>
-      {offerHelp && (
-        <View className="flex-row flex-wrap gap-2">
-          {stuck && (
-            <Button
-              kind="secondary"
-              size="small"
-              icon="shuffle"
-              label={t('reading.another')}
-              onPress={onAnother}
-            />
-          )}
-          <Button
-            kind="secondary"
-            size="small"
-            icon="escalator-warning"
-            label={t('reading.approve')}
-            onPress={askParent}
-          />
-        </View>
+  const help = offerHelp && (
+    <>
+      {stuck && (
+        <Button
+          kind="secondary"
+          size="small"
+          icon="shuffle"
+          label={t('reading.another')}
+          onPress={onAnother}
+        />
       )}
+      <Button
+        kind="secondary"
+        size="small"
+        icon="escalator-warning"
+        label={t('reading.approve')}
+        onPress={askParent}
+      />
+    </>
+  );
+
+  return (
+    <ReadingFrame reader={reader} title={passage.title} footer={footer} help={help}>
       {!attempt && <RewardNote onlyIfCut />}
     </ReadingFrame>
   );

@@ -9,7 +9,7 @@ import { BobbingLamp } from '../../components/lamp/BobbingLamp';
 import { StarBurst } from '../../components/lamp/StarBurst';
 import { useFormat } from '../../hooks/useLocale';
 import { useRoomy } from '../../hooks/useRoomy';
-import { useSaved, useServices } from '../../hooks/useStores';
+import { useSaved } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
 import { haptics } from '../../utils/haptics';
 
@@ -19,7 +19,6 @@ const RETURN_AFTER_MS = 15_000;
 export function RewardScreen({ navigation, route }: ScreenProps<'Reward'>) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { now } = useServices();
   const { attempts, window, unclaimed } = useSaved((saved) => saved.ledger);
   const { attemptId } = route.params;
   const minutes = attempts.find(({ id }) => id === attemptId)?.rewardMinutes ?? 0;
@@ -57,9 +56,7 @@ export function RewardScreen({ navigation, route }: ScreenProps<'Reward'>) {
           <Text centred>{t('reward.none')}</Text>
         )}
         {minutes > 0 && window && !waiting && (
-          <Text centred>
-            {t('reward.until', { time: format.upcoming(new Date(window.endsAt), now()) })}
-          </Text>
+          <Text centred>{t('reward.until', { time: format.time(window.endsAt) })}</Text>
         )}
       </View>
     </Screen>

@@ -25,6 +25,7 @@ export function AppSelectionScreen() {
   // Tokens from before a revocation are void, so a repair starts from nothing.
   const repairing = useSaved(isAccessLost);
   const policy = useSaved((saved) => (repairing ? null : saved.policy));
+  const outsideFamily = useSaved((saved) => saved.access?.mode === 'individual');
   const readOnly = step.readOnly && !repairing;
   const [picked, setPicked] = useState<Partial<AppChoice>>();
   const choice: AppChoice = {
@@ -89,6 +90,9 @@ export function AppSelectionScreen() {
         {pickerRow('allowed')}
       </Group>
       <Notice title={t('apps.keepOpenTitle')} text={t('apps.keepOpen')} />
+      {outsideFamily && (
+        <Notice tone="child" icon="warning-amber" text={t('permission.individualRisk')} />
+      )}
       <LeaveGuard dirty={picked !== undefined} />
     </StepScreen>
   );
