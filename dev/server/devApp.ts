@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import { z } from 'zod';
@@ -31,6 +32,8 @@ export function createDevApp(api: Api, mail: Mail[], apple: AppleStandIn): Expre
     const claims = { nonce, sub, email: email ?? `${sub}@example.com` };
     res.json({ identityToken: await apple.sign(claims) });
   });
+  // The simulator as `npm run build -w dev` exports it, for the browser tests and the benchmark.
+  app.use(express.static(fileURLToPath(new URL('../dist', import.meta.url))));
   app.use(api.app);
   app.use(answerProblems(api.context.log));
   return app;
