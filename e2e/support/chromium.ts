@@ -1,0 +1,13 @@
+import which from 'which';
+
+export const launchOptions = {
+  executablePath: which.sync(process.env.CHROMIUM ?? 'chromium'),
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--no-first-run',
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+  ],
+};
