@@ -38,8 +38,10 @@ export function balanceQuotationMarks(text: string, language: Language): string 
   for (const { 0: mark, index: at } of text.matchAll(/[“”‘’«»„‚「」"()]/g)) {
     const awaited = open.at(-1)?.closer;
     if (isSpelling(text, at, awaited)) continue;
-    const closer = pairs[mark];
-    if (mark === awaited) open.pop();
+    // A straight mark shows which way it faces only by the space beside it.
+    const isSpaced = (side: number) => mark === '"' && text.charAt(at + side).trim() === '';
+    const closer = isSpaced(1) ? undefined : pairs[mark];
+    if (mark === awaited && !isSpaced(-1)) open.pop();
     // A long speech opens again at each paragraph, without having closed.
     else if (closer && closer !== awaited) open.push({ closer, at });
     else if (closer || closers.includes(mark)) strays.push(at);

@@ -13,6 +13,7 @@ it.each([
   ['en', 'She said, “Come along,”', 'She said, “Come along.”'],
   ['en', 'Say, ‘Don’t take the ducks’ bread.’', 'Say, ‘Don’t take the ducks’ bread.’'],
   ['en', 'We call them ‘ducks’ here.', 'We call them ‘ducks’ here.'],
+  ['en', 'Come." She said, "Bring bread.', 'Come. She said, "Bring bread."'],
   ['es', '¡vamos al río,', '¡Vamos al río!'],
   ['fr', 'Elle dit : « Viens à l’eau ;', 'Elle dit : « Viens à l’eau. »'],
   ['fr', 'Viens à l’eau ».', 'Viens à l’eau.'],

@@ -48,8 +48,8 @@ const marks: Rule = ({ text }) => {
 
 const vowels: Rule = ({ language, difficulty, text }) => {
   if ((language !== 'he' && language !== 'ar') || difficulty > 2) return undefined;
-  // A single letter is an abbreviation, such as the ה of ה׳.
-  const bare = tokenise(text).find((word) => word.text.length > 1 && !VOWEL.test(word.text));
+  // An abbreviation, such as ה׳, takes none.
+  const bare = tokenise(text).find((word) => !word.text.endsWith('׳') && !VOWEL.test(word.text));
   return bare && `has "${bare.text}" without the vowels that levels 1 and 2 carry`;
 };
 
