@@ -36,7 +36,7 @@ export function localise(locale: PhoneLocale) {
   void i18n.init({
     lng: tag,
     fallbackLng: language,
-    resources: { [language]: { translation: CATALOGUES[language] ?? CATALOGUES.en! } },
+    resources: { [language]: { translation: CATALOGUES[language] } },
     interpolation: { escapeValue: false },
     initAsync: false,
   });

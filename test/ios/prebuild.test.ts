@@ -97,6 +97,17 @@ describe('the app', () => {
     });
   });
 
+  it('asks for the microphone in all 16 languages, and can be mirrored', () => {
+    const { CFBundleLocalizations, ExpoLocalization_supportsRTL } = readPlist('Lamplit/Info.plist');
+    expect([CFBundleLocalizations.length, ExpoLocalization_supportsRTL]).toEqual([16, true]);
+    for (const language of CFBundleLocalizations) {
+      // Prebuild escapes nothing, so a plain quotation mark in a text would break the file.
+      expect(read(`ios/Lamplit/Supporting/${language}.lproj/InfoPlist.strings`)).toMatch(
+        /^("?NS\w+UsageDescription"? = "[^"]*Lamplit[^"]*";\n?){2}$/,
+      );
+    }
+  });
+
   // CocoaPods skips a module that asks for a newer iOS than the app, without an error.
   it("links every local module, each at the app's lowest iOS", async () => {
     const { stdout } = await run('expo-modules-autolinking', 'resolve', '-p', 'apple', '--json');
