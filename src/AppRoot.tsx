@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { localise } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { LocaleContext } from './providers/contexts';
+import { RoomProvider } from './providers/RoomProvider';
 import { ServerDataProvider } from './providers/ServerDataProvider';
 import { StoresProvider } from './providers/StoresProvider';
 import { ThemeProvider } from './providers/ThemeProvider';
@@ -19,7 +20,9 @@ export function AppRoot({ services }: { services: Services }) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <ThemeProvider>
               <StoresProvider services={services}>
-                <RootNavigator />
+                <RoomProvider>
+                  <RootNavigator />
+                </RoomProvider>
               </StoresProvider>
             </ThemeProvider>
           </SafeAreaProvider>

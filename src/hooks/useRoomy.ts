@@ -1,4 +1,5 @@
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { use } from 'react';
+import { RoomyContext } from '../providers/contexts';
 
-/** False on a short phone, where pictures give way to words and buttons. */
-export const useRoomy = () => useSafeAreaFrame().height >= 700;
+/** False on a short phone or with large text, where pictures give way to words and buttons. */
+export const useRoomy = () => use(RoomyContext);

@@ -4,6 +4,7 @@ import type { Stores } from '../stores';
 
 export const LocaleContext = createContext<Localisation | null>(null);
 export const StoresContext = createContext<Stores | null>(null);
+export const RoomyContext = createContext(true);
 
 export function useProvided<T>(context: Context<T | null>): T {
   const value = use(context);

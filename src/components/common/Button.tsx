@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import type { ColorName } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
+import { useRoomy } from '../../hooks/useRoomy';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -40,7 +41,7 @@ export function Button({
 }: Props) {
   const palette = usePalette();
   const [fill, color] = KINDS[disabled ? 'disabled' : kind];
-  const shape = SIZES[size];
+  const shape = SIZES[!useRoomy() && size === 'large' ? 'normal' : size];
 
   return (
     <Touchable

@@ -34,7 +34,7 @@ export function Choices<Value extends string | number>(props: ChoicesProps<Value
         const chosen = option.value === value;
         const look = chosen ? 'border-action bg-action-tint' : 'border-line bg-card';
         const shape = tiles
-          ? 'min-w-[48.5%] max-w-full justify-center px-2 py-5'
+          ? 'min-w-[48.5%] max-w-full justify-center px-1 py-5'
           : 'w-full px-4 py-3';
         return (
           <Touchable

@@ -7,7 +7,7 @@ import { Text } from '../common/Text';
 
 function Tile({ value, label, tone }: { value: number; label: string; tone: Tone }) {
   return (
-    <View accessible className={`min-w-[45%] max-w-full grow rounded-2xl px-4 py-3 ${TINT[tone]}`}>
+    <View accessible className={`flex-1 rounded-2xl px-3 py-3 ${TINT[tone]}`}>
       <Text variant="display" color={`${tone}-ink`}>
         {useFormat().number(value)}
       </Text>
@@ -20,7 +20,7 @@ export function TodayTiles() {
   const { t } = useTranslation();
   const { readings, minutes } = useTally();
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="flex-row gap-3">
       <Tile tone="child" value={readings} label={t('dashboard.readingsToday')} />
       <Tile tone="action" value={minutes} label={t('dashboard.minutesToday')} />
     </View>

@@ -1,6 +1,7 @@
 import { isRightToLeft, type Passage, type ReadingScore } from '@lamplit/core';
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useRoomy } from '../../hooks/useRoomy';
 import { layOutWords } from './layOutWords';
 import { Word } from './Word';
 
@@ -18,6 +19,10 @@ interface Props {
 export function PassageText({ passage, score, markMissed, onSay, onReach }: Props) {
   const { text, language, wordCount } = passage;
   const lines = useMemo(() => layOutWords(text), [text]);
+  const variant = useRoomy() && wordCount <= LARGE_UP_TO_WORDS ? 'passageLarge' : 'passage';
+  const { fontScale } = useWindowDimensions();
+  // The space between words grows with the text. Chinese has none.
+  const columnGap = language === 'zh' ? 1 : 4 * fontScale;
   const unheard = markMissed ? 'missed' : 'unread';
 
   return (
@@ -27,7 +32,7 @@ export function PassageText({ passage, score, markMissed, onSay, onReach }: Prop
       style={{ direction: isRightToLeft(language) ? 'rtl' : 'ltr' }}
     >
       {lines.map((line, number) => (
-        <View key={number} className="flex-row flex-wrap gap-x-0.5 gap-y-1">
+        <View key={number} className="flex-row flex-wrap gap-y-1" style={{ columnGap }}>
           {line.map((laid) => (
             <Word
               key={laid.index}
@@ -35,7 +40,7 @@ export function PassageText({ passage, score, markMissed, onSay, onReach }: Prop
               state={score?.matched[laid.index] ? 'heard' : unheard}
               isNext={!markMissed && score?.position === laid.index}
               language={language}
-              variant={wordCount <= LARGE_UP_TO_WORDS ? 'passageLarge' : 'passage'}
+              variant={variant}
               onSay={onSay}
               onReach={onReach}
             />

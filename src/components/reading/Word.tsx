@@ -10,7 +10,7 @@ export type WordState = 'unread' | 'heard' | 'missed';
 // The underline and the dots tell the states apart for a child who cannot tell the colours apart.
 const LOOKS: Record<WordState, string> = {
   unread: 'border-solid border-transparent bg-transparent',
-  heard: 'border-solid border-transparent border-b-child-on bg-child',
+  heard: 'border-solid border-transparent border-b-ink bg-child',
   missed: 'border-dotted border-parent bg-parent-tint',
 };
 

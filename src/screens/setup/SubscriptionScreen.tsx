@@ -12,6 +12,7 @@ import { Lamp } from '../../components/lamp/Lamp';
 import { CauseCard } from '../../components/settings/CauseCard';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useLocale';
+import { useRoomy } from '../../hooks/useRoomy';
 import { useSetupStep } from '../../hooks/useSetupStep';
 import { useSaved, useStores } from '../../hooks/useStores';
 import { useCheckout, useEntitlementCheck, useOffer } from '../../hooks/useSubscription';
@@ -21,6 +22,7 @@ export function SubscriptionScreen() {
   const format = useFormat();
   const { account } = useStores();
   const { inSetup } = useSetupStep();
+  const roomy = useRoomy();
   const check = useEntitlementCheck();
   const offer = useOffer();
   const checkout = useCheckout();
@@ -84,7 +86,7 @@ export function SubscriptionScreen() {
             : undefined
         }
       >
-        <Lamp brightness={status === 'expired' ? 0.1 : 1} size={96} />
+        {roomy && <Lamp brightness={status === 'expired' ? 0.1 : 1} size={120} />}
       </Intro>
       <Choices
         label={t('subscription.plan')}
