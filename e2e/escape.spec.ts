@@ -100,14 +100,14 @@ test.describe('a child cannot get out', () => {
     await phone.expectShielded('Blocks');
   });
 
-  test('when the schedule cannot be read: a parent is led to set it again', async ({
+  test('when the rules cannot be read: a parent is led to set them again', async ({
     page,
     phone,
   }) => {
     await phone.withFamily();
     await page.evaluate(() => {
       for (const key of Object.keys(localStorage))
-        if (key.includes('.schedule')) localStorage[key] = '{';
+        if (/schedule|policy/.test(key)) localStorage[key] = '{';
     });
     await phone.restart();
     await phone.sees('Ask a parent');
@@ -115,7 +115,10 @@ test.describe('a child cannot get out', () => {
 
     await phone.tap('Parent');
     await phone.enterPasscode();
+    await phone.pickApps(/Choose apps to lock/, 'Games');
+    await phone.tap('Save');
     await setup.schedule(phone);
     await phone.sees('couldn’t be read');
+    await phone.expectShielded('Blocks');
   });
 });

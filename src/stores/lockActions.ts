@@ -32,7 +32,9 @@ export const createLockActions = (services: Services, saved: SavedStore, lock: L
     const id = services.crypto.randomId();
     // With the lock on, a missing policy is a lost one, and its replacement stays on the safe side.
     const alwaysLocked = saved.getState().setup.armed;
-    await lock.change('policy', (policy) => ({ id, alwaysLocked, ...policy, ...choice }));
+    // With no schedule yet there is no plan to apply. Confirming the schedule applies it.
+    const keep = saved.getState().schedule ? lock.change : saved.update;
+    await keep('policy', (policy) => ({ id, alwaysLocked, ...policy, ...choice }));
     await saved.update('access', (access) =>
       access?.status === 'regranted' ? { ...access, status: 'granted' as const } : access,
     );

@@ -22,8 +22,16 @@ export function createLockStore(services: Services, saved: SavedStore, shield: S
   const store = createStore(() => ({ ...look(), outOfStep: false }));
   saved.subscribe(() => store.setState(look()));
 
-  const markRevoked = () =>
-    saved.update('access', (access) => access && { ...access, status: 'revoked' as const });
+  /** Whether the permission still stands. Once it is seen to be gone, only a parent's repair brings it back. */
+  async function checkAccess(): Promise<boolean> {
+    const { access } = saved.getState();
+    if (!access || access.status === 'revoked') return false;
+    if (await screenTime.isApproved()) return true;
+    await saved.update('access', (latest) =>
+      latest === access ? { ...access, status: 'revoked' as const } : latest,
+    );
+    return false;
+  }
 
   /** Whether the shield now follows what is saved. */
   async function applyPlan(): Promise<boolean> {
@@ -35,8 +43,7 @@ export function createLockStore(services: Services, saved: SavedStore, shield: S
     const inputs = { ...state.policy, ...lockInputsOf(state), shield };
     const outcome = await screenTime.applyPlan(buildLockPlan(services.now(), inputs));
     // Without permission there is no shield to disagree with, and the screens say so.
-    if (!outcome.ok && outcome.error === 'unauthorized') await markRevoked();
-    return outcome.ok || outcome.error === 'unauthorized';
+    return outcome.ok || (outcome.error === 'unauthorized' && !(await checkAccess()));
   }
 
   const sync = () => inTurn(async () => store.setState({ outOfStep: !(await applyPlan()) }));
@@ -44,6 +51,7 @@ export function createLockStore(services: Services, saved: SavedStore, shield: S
   return {
     ...store,
     sync,
+    checkAccess,
 
     /** Saves a change and has iOS follow it. What iOS refuses is undone, so the two never disagree. */
     change: <Name extends LockRecord>(
@@ -67,13 +75,6 @@ export function createLockStore(services: Services, saved: SavedStore, shield: S
       const { ledger } = saved.getState();
       if (closeElapsed(ledger, now) === ledger) return;
       await saved.update('ledger', (latest) => closeElapsed(latest, now));
-    },
-
-    async checkAccess() {
-      const { access } = saved.getState();
-      if (!access || access.status === 'revoked') return;
-      const approved = await screenTime.isApproved();
-      if (!approved && saved.getState().access === access) await markRevoked();
     },
 
     disarm: () =>

@@ -1,5 +1,6 @@
 import { selectionFits, type Wake } from '@lamplit/core';
 import type { ScreenTimeBridge } from '../../../modules/screen-time/bridge';
+import { createQueue } from '../../utils/queue';
 import { stopWakes, swapPlan } from './swapPlan';
 import type { Outcome, PlanError, ScreenTime } from './types';
 
@@ -12,14 +13,11 @@ const outcomeOf = <Error>(error: Error | null): Outcome<Error> =>
   error ? { ok: false, error } : { ok: true };
 
 export function createScreenTime(bridge: ScreenTimeBridge): ScreenTime {
-  let queue: Promise<unknown> = Promise.resolve();
+  const queue = createQueue();
 
   /** Two jobs that overlapped would stop each other's wakes. */
-  function inTurn<Result>(job: () => Promise<Result>, onFailure: Result): Promise<Result> {
-    const result = queue.then(job).catch(() => onFailure);
-    queue = result;
-    return result;
-  }
+  const inTurn = <Result>(job: () => Promise<Result>, onFailure: Result) =>
+    queue(job).catch(() => onFailure);
 
   const change = async (job: () => Promise<PlanError | null>) =>
     outcomeOf(await inTurn(job, 'failed'));
