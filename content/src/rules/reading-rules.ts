@@ -1,27 +1,37 @@
 import { scoreReading, THRESHOLD_PCT, tokenise, type Passage } from '@lamplit/core';
 
 const MAX_CONFUSED_SHARE = 0.005;
-/** A score this far from passing shows that passages with fewer words in common cannot pass. */
 const CLEAR_FAIL_PCT = THRESHOLD_PCT.lenient - 20;
 
 const score = (shown: Passage, read: Passage) =>
   scoreReading(shown.text, shown.language, read.text).matchPct;
 
-/** Scoring every pair takes minutes, so each passage meets the others, most alike first. */
+function wordPairs({ text }: Passage): string[] {
+  const words = tokenise(text.toLowerCase().replace(/\p{M}/gu, ''));
+  return words.map((word, index) => `${words[index - 1]?.text} ${word.text}`);
+}
+
+/**
+ * Scoring every pair takes over a minute, so a passage meets the others most alike first, until
+ * one clearly fails. Level 1 meets them all, since a few chance words can pass it.
+ */
 function confusions(cell: Passage[]): string[] {
-  const worded = cell.map((passage) => {
-    const words = tokenise(passage.text.toLowerCase()).map(({ text }) => text);
-    return { passage, words, held: new Set(words) };
+  const paired = cell.map((passage) => {
+    const pairs = wordPairs(passage);
+    return { passage, pairs, held: new Set(pairs) };
   });
-  return worded.flatMap(({ passage: shown, words }) => {
-    const others = worded
+  return paired.flatMap(({ passage: shown, pairs }) => {
+    const others = paired
       .filter(({ passage }) => passage !== shown)
-      .map(({ passage, held }) => ({ passage, shared: words.filter((w) => held.has(w)).length }))
+      .map(({ passage, held }) => ({
+        passage,
+        shared: pairs.filter((pair) => held.has(pair)).length,
+      }))
       .sort((a, b) => b.shared - a.shared);
     const found: string[] = [];
     for (const { passage: read } of others) {
       const matchPct = score(shown, read);
-      if (matchPct < CLEAR_FAIL_PCT) break;
+      if (matchPct < CLEAR_FAIL_PCT && shown.difficulty > 1) break;
       if (matchPct >= THRESHOLD_PCT.lenient) {
         found.push(`${shown.id}: passes on lenient when ${read.id} is read in its place`);
       }
