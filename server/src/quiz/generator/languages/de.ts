@@ -33,5 +33,6 @@ export const de: LanguageFile = {
     sohnes geist geistes heilig* allmächtig* schöpfer* heiland* erlöser* retter* ewige ewigen
     höchste höchsten marias josef joseph jungfrau jahwe jehova haschem* hashems israels mose isaak
     jakob tora schabbat mohammed* koran* krischna* krishnas wischnu schiwa ramas wahegurus nanaks
-    amitabhas`,
+    amitabhas höchster ewiger könig salomo adams mosche aharon awraham jizchak jaakow gütigste*
+    barmherzigste* prophet* harun ishaq hüter`,
 };

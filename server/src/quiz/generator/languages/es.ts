@@ -28,9 +28,9 @@ export const es: LanguageFile = {
     sí no ya yo tú él ella ellos ellas nosotros ustedes vosotros me te se nos os le les mi mí mis
     tu ti tus su sus nuestro nuestra nuestros nuestras este esta esto estos estas ese esa eso es
     son soy eres era fue ser sea será está están estoy ha han he has hay todo toda todos todas
-    cada más muy tan también así aun aunque oh cosa cosas otro otros`,
+    cada más muy tan también así aun aunque oh cosa cosas otro otros solo entonces`,
   holyNames: `
     ${LATIN_NAMES} dios dioses diosa señor señora jesús jesucristo cristo padre hijo espíritu
     santo santa todopoderoso creador salvador redentor altísimo mesías maría josé virgen jehová
-    yahvé moisés noé torá alá mahoma corán visnú gurú* buda* amén`,
+    yahvé moisés noé torá alá mahoma corán visnú gurú* buda* amén adán profeta*`,
 };

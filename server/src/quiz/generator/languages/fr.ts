@@ -31,5 +31,6 @@ export const fr: LanguageFile = {
   holyNames: `
     ${LATIN_NAMES} dieu dieux déesse seigneur éternel jésus christ père fils esprit saint sainte
     tout-puissant très-haut créateur sauveur rédempteur messie marie joseph vierge yahvé jéhovah
-    hachem israël moïse noé chabbat mahomet mohammed coran vishnou gourou* bouddha* néphi`,
+    hachem israël moïse noé chabbat mahomet mohammed coran vishnou gourou* bouddha* néphi
+    prophète*`,
 };

@@ -30,5 +30,6 @@ export const id: LanguageFile = {
   holyNames: `
     ${LATIN_NAMES} tuhan* yesus kristus bapa bapa* putra roh kudus maha* pencipta* juruselamat
     penebus bunda yusuf yehuwa taurat sabat ishak yakub daud nabi* rasul* rabb* qur alquran dewa*
-    dewi wisnu siwa kresna krisna ganesa laksmi hyang widhi amitaba kwan darma sanggha amin`,
+    dewi wisnu siwa kresna krisna ganesa laksmi hyang widhi amitaba kwan darma sanggha amin
+    pengasih penyayang`,
 };

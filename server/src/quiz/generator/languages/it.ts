@@ -31,5 +31,5 @@ export const it: LanguageFile = {
   holyNames: `
     ${LATIN_NAMES} dio iddio dea signore signora gesù cristo padre figlio spirito santo santa
     onnipotente creatore salvatore redentore altissimo eterno messia giuseppe vergine madonna
-    geova israele abramo isacco giacobbe mosè noè torà maometto corano visnù budda`,
+    geova israele abramo isacco giacobbe mosè noè torà maometto corano visnù budda profeta`,
 };

@@ -30,5 +30,5 @@ export const pt: LanguageFile = {
   holyNames: `
     ${LATIN_NAMES} deus deuses deusa senhor senhora cristo pai filho espírito santo santa
     todo-poderoso criador salvador redentor altíssimo eterno josé virgem jeová javé abraão isaque
-    jacó moisés noé davi torá shabat alá maomé alcorão buda* darma néfi morôni amém`,
+    jacó moisés noé davi torá shabat alá maomé alcorão buda* darma néfi morôni amém adão profeta*`,
 };

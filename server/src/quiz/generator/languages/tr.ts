@@ -30,5 +30,5 @@ export const tr: LanguageFile = {
     ${LATIN_NAMES} tanrı* rab rabb* ilah* yaradan* yaratıcı* kurtarıcı* mesih* baba babamız* oğul
     oğlu ruh kutsal efendi* meryem yusuf ibrahim ishak yakup davut israil haşem yehova tevrat tora
     şabat muhammed peygamber* resul* kur kuran* cebrail rahmân rahîm vişnu şiva krişna ganeşa
-    lakşmi buda amin âmin`,
+    lakşmi buda amin âmin aşem adem şri budalar*`,
 };
