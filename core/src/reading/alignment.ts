@@ -1,8 +1,10 @@
 import { candidateWords } from './candidates';
 import { Chains, OPENING, type Link, type Moment } from './chains';
-import { dropEchoes, endsSureRun } from './echoes';
+import { endsSureRun, trimEnding } from './ending';
+import { exactEvidence } from './letters';
 import type { Lexicon } from './lexicon';
 import { TokenSearch, type Findings } from './search';
+import type { Sound } from './sounds';
 import { endsInStumble } from './stumbles';
 
 /** Stopping short costs this share of a gap: enough to keep a last word that follows a stumble. */
@@ -25,6 +27,9 @@ export function createAlignment(lexicon: Lexicon) {
     { time: 0, talk: 0, links: [], splits: [], leader: OPENING, voice: OPENING },
   ];
 
+  const follows = (link: Link, token: readonly Sound[]) =>
+    link.end < words.length && exactEvidence(words[link.end]!, token) > 0;
+
   return {
     push(token: string): void {
       const before = steps[tokens.length]!;
@@ -34,7 +39,9 @@ export function createAlignment(lexicon: Lexicon) {
 
       const search = new TokenSearch(words, chains, sounds, before, { time, talk });
       before.splits.forEach((split) => search.resume(split));
-      candidateWords(lexicon, sounds, before).forEach((word) => search.begin(word));
+      // Most tokens are just the word that comes next, and then no mishearing needs looking for.
+      const isExpected = follows(before.leader, sounds) || follows(before.voice, sounds);
+      candidateWords(lexicon, sounds, before).forEach((word) => search.begin(word, isExpected));
       const { links, splits } = search.findings();
       links.forEach((link) => chains.add(link));
 
@@ -55,7 +62,7 @@ export function createAlignment(lexicon: Lexicon) {
     conclude(): { last: Link; position: number } {
       const now = steps[tokens.length]!;
       const { previous = OPENING } = chains.approach(words.length, now, ENDING_SHARE);
-      const last = dropEchoes(previous, steps);
+      const last = trimEnding(previous, steps, words.length);
       return { last, position: now.voice.time > last.time ? now.voice.end : last.end };
     },
   };

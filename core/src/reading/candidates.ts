@@ -5,11 +5,13 @@ import type { Sound } from './sounds';
 /** How many words ahead of the reading are tried however a token begins. */
 const REACH = 4;
 /** The reach grows with each token that fits nowhere, until this many show that reading stopped. */
-const PATIENCE = 8;
+const PATIENCE = 6;
+/** Amid other talk, one short word is too common a match to look for a mishearing after it. */
+const PROMISING_RUN = 5;
 /** A word that a passage keeps repeating is tried at this many places behind the reading… */
 const PLACES_BEHIND = 4;
 /** …and at this many ahead of it, where a skipped line has to be found. */
-const PLACES_AHEAD = 12;
+const PLACES_AHEAD = 16;
 
 /**
  * The words at which a token could begin: those just ahead of the reading, those that go on from
@@ -23,9 +25,12 @@ export function candidateWords(
   const words = new Set<number>();
   const wordCount = lexicon.words.length;
   const lost = time - leader.time;
-  const limit = Math.min(wordCount, leader.end + REACH + (lost > PATIENCE ? 0 : lost));
+  const isReading = lost <= PATIENCE;
+  const limit = Math.min(wordCount, leader.end + (isReading ? REACH + lost : 1));
   for (let word = leader.end; word < limit; word++) words.add(word);
-  for (const { end } of links) if (end < wordCount) words.add(end);
+  for (const { end, run } of links) {
+    if (end < wordCount && (isReading || run > PROMISING_RUN)) words.add(end);
+  }
   for (const sound of sounds) {
     const places = lexicon.placesOf(sound);
     if (!places) continue;

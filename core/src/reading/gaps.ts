@@ -4,11 +4,13 @@
 /** One stray token between two neighbouring words. Any word outweighs it. */
 const INTERRUPTION_COST = 2.8;
 /** Each doubling of the stray tokens, since twice the talk holds twice the coincidences. */
-const DOUBLING_COST = 2;
+const DOUBLING_COST = 2.5;
 /** Each word passed over in silence. Any word outweighs two of these. */
 const SKIPPED_WORD_COST = 1.4;
-/** Each word in whose place something else was heard. */
-const MISHEARD_WORD_COST = 5;
+/** Added when the stray tokens stand in the place of words, as they do when words are misheard. */
+const MISHEARING_COST = 1;
+/** Each word or token by which the two differ in number, which makes mishearing less likely. */
+const DRIFT_COST = 1.4;
 /** The most for going on at a later word, however far on. It takes two words to outweigh it. */
 const JUMP_COST = 9;
 
@@ -17,9 +19,5 @@ export function gapCost(words: number, strays: number): number {
   if (strays === 0) return Math.min(JUMP_COST, words * SKIPPED_WORD_COST);
   const pause = INTERRUPTION_COST + DOUBLING_COST * Math.log2(strays);
   if (words === 0) return pause;
-  const wordByWord =
-    words > strays
-      ? strays * MISHEARD_WORD_COST + (words - strays) * SKIPPED_WORD_COST
-      : words * MISHEARD_WORD_COST + (strays - words) * INTERRUPTION_COST;
-  return Math.min(pause + JUMP_COST, wordByWord);
+  return pause + Math.min(JUMP_COST, MISHEARING_COST + DRIFT_COST * Math.abs(words - strays));
 }

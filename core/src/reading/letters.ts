@@ -1,9 +1,7 @@
 import type { Lexicon } from './lexicon';
 import type { Sound } from './sounds';
 
-// Mishearings cost a share of the letter's weight. A lost or a different letter costs all of it.
-/** A similar letter, such as p for b. */
-const SIMILAR_COST = 0.5;
+// A lost or a different letter costs its weight, and a similar one, such as p for b, half of it.
 /** A letter too many costs less than a lost one, since all of the word may still be there. */
 const EXTRA_COST = 0.55;
 /** The start of a word waits for its end unless more than this share of it is misheard. */
@@ -14,8 +12,6 @@ const SPLIT_TOLERANCE = 0.8;
 const WORD_EVIDENCE = 2;
 /** Letters beyond these add nothing, so that no single word outweighs a phrase. */
 const MAX_LETTER_EVIDENCE = 6;
-/** The share of its evidence that a word loses when it is only just recognisable. */
-const DOUBT = 0.9;
 /** Taken off for finding two words in one token, so that a plainer explanation wins. */
 const MERGE_COST = 1.5;
 /** Likewise for finding one word in two tokens. */
@@ -39,9 +35,22 @@ export interface Listener {
   unfinished(progress: Progress): void;
 }
 
+/** A word that is only just recognisable is no evidence: it counts only in a reading's company. */
 function evidenceFor(sound: Sound, cost: number): number {
   const full = WORD_EVIDENCE + Math.min(sound.codes.length, MAX_LETTER_EVIDENCE);
-  return full * (1 - (DOUBT * cost) / sound.allowance);
+  return full * (1 - cost / sound.allowance);
+}
+
+/** The evidence if the token is exactly the word, or 0. Such a token lends no letters to another. */
+export function exactEvidence(word: readonly Sound[], token: readonly Sound[]): number {
+  let evidence = 0;
+  for (let i = 0; i < word.length; i++) {
+    const sound = word[i]!;
+    for (let j = 0; j < token.length; j++) {
+      if (sound.letters === token[j]!.letters) evidence = Math.max(evidence, evidenceFor(sound, 0));
+    }
+  }
+  return evidence;
 }
 
 /** Moves `costs` on by one heard letter, and returns the lowest of them. */
@@ -50,7 +59,7 @@ function hearLetter(costs: number[], sound: Sound, heard: Sound, at: number): nu
   const code = heard.codes[at]!;
   const group = heard.groups[at]!;
   const heardWeight = heard.weights[at]!;
-  const extra = heardWeight * EXTRA_COST;
+  const extra = Math.round(heardWeight * EXTRA_COST);
   let diagonal = costs[0]!;
   let cost = (costs[0] = diagonal + extra);
   let lowest = cost;
@@ -58,8 +67,7 @@ function hearLetter(costs: number[], sound: Sound, heard: Sound, at: number): nu
   for (let i = 0; i < codes.length; i++) {
     const weight = weights[i]!;
     if (codes[i] !== code) {
-      diagonal +=
-        groups[i]! & group ? weight * SIMILAR_COST : weight > heardWeight ? weight : heardWeight;
+      diagonal += groups[i]! & group ? weight >> 1 : weight > heardWeight ? weight : heardWeight;
     }
     cost += weight;
     if (diagonal < cost) cost = diagonal;
@@ -115,24 +123,21 @@ function hearWord(
 export function hearToken(
   words: Lexicon['words'],
   progress: Progress,
-  heard: Sound,
+  token: readonly Sound[],
   listener: Listener,
 ): void {
-  // A token that is exactly one word lends no letters to the words beside it.
-  const { sound: first } = progress;
-  if (first.letters === heard.letters && progress.costs === first.unheard) {
-    listener.finished(progress.word + 1, evidenceFor(first, 0));
-    return;
-  }
-  let merges = hearWord(progress, heard, 0, listener);
-  for (let word = progress.word + 1; merges && word < words.length; word++) {
-    if (words[word]!.some((sound) => sound.letters === heard.letters)) return;
-    const starts = merges;
-    merges = undefined;
-    for (const [from, evidence] of starts) {
-      for (const sound of words[word]!) {
-        const next = { word, sound, costs: sound.unheard, evidence: evidence - MERGE_COST };
-        merges = hearWord(next, heard, from, listener, merges);
+  for (let i = 0; i < token.length; i++) {
+    const heard = token[i]!;
+    let merges = hearWord(progress, heard, 0, listener);
+    for (let word = progress.word + 1; merges && word < words.length; word++) {
+      if (exactEvidence(words[word]!, token) > 0) break;
+      const starts = merges;
+      merges = undefined;
+      for (const [from, evidence] of starts) {
+        for (const sound of words[word]!) {
+          const next = { word, sound, costs: sound.unheard, evidence: evidence - MERGE_COST };
+          merges = hearWord(next, heard, from, listener, merges);
+        }
       }
     }
   }

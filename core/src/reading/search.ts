@@ -1,10 +1,10 @@
 import type { Approach, Chains, Link, Moment } from './chains';
-import { hearToken, type Listener, type Progress } from './letters';
+import { exactEvidence, hearToken, type Listener, type Progress } from './letters';
 import type { Lexicon } from './lexicon';
 import type { Sound } from './sounds';
 
 /** The most links, and the most half-heard words, kept for a token. It bounds time and memory. */
-const BEAM = 12;
+const BEAM = 16;
 
 /** A word that a token left unfinished, with the way to its first letter. */
 interface Split {
@@ -39,10 +39,13 @@ export class TokenSearch implements Listener {
     private readonly after: Moment,
   ) {}
 
-  begin(word: number): void {
+  begin(word: number, exactOnly: boolean): void {
     this.start = word;
     this.approach = undefined;
     const ways = this.words[word]!;
+    const exact = exactEvidence(ways, this.sounds);
+    if (exact > 0) return this.finished(word + 1, exact);
+    if (exactOnly) return;
     for (let i = 0; i < ways.length; i++) {
       const sound = ways[i]!;
       this.hear({ word, sound, costs: sound.unheard, evidence: 0 });
@@ -85,8 +88,7 @@ export class TokenSearch implements Listener {
   }
 
   private hear(progress: Progress): void {
-    const { words, sounds } = this;
-    for (let i = 0; i < sounds.length; i++) hearToken(words, progress, sounds[i]!, this);
+    hearToken(this.words, progress, this.sounds, this);
   }
 
   private findApproach(): Approach {

@@ -4,12 +4,16 @@ import { spellNumbers } from './numbers';
 import { SPELLINGS, type Spelling } from './spelling';
 import { HYPHENS } from './tokenise';
 
-/** A word counts when at most this share of it is misheard. At 0.42, दो would pass for दी. */
-const TOLERANCE = 0.41;
+/** What a consonant weighs. Whole numbers keep the sums exact, and quick without a JIT. */
+const LETTER_WEIGHT = 100;
+/** A vowel or another faint letter says less about which word it is. */
+const FAINT_WEIGHT = 80;
+/** A word counts when its mishearings cost at most this share of its weight… */
+const TOLERANCE = 0.45;
+/** …less this, because short words resemble each other by chance: दी must not pass for दो. */
+const CHANCE_WEIGHT = 30;
 /** In a one-syllable word that leaves room for a similar sound, but not for a different one. */
-const SYLLABLE_TOLERANCE = 0.3;
-/** What a vowel or another faint letter weighs beside a consonant's 1. */
-const FAINT_WEIGHT = 0.7;
+const SYLLABLE_TOLERANCE = 0.24;
 /** Folding is the slowest step and words recur, so this many are remembered per language. */
 const REMEMBERED_WORDS = 8000;
 
@@ -31,7 +35,7 @@ function toSound(letters: string, spelling: Spelling): Sound {
   const sound: Sound = { letters, codes: [], groups: [], weights: [], unheard: [0], allowance: 0 };
   let total = 0;
   for (const letter of letters) {
-    const weight = spelling.faint.includes(letter) ? FAINT_WEIGHT : 1;
+    const weight = spelling.faint.includes(letter) ? FAINT_WEIGHT : LETTER_WEIGHT;
     sound.codes.push(letter.codePointAt(0)!);
     sound.groups.push(
       alike.reduce((bits, group, i) => (group.includes(letter) ? bits | (1 << i) : bits), 0),
@@ -39,7 +43,9 @@ function toSound(letters: string, spelling: Spelling): Sound {
     sound.weights.push(weight);
     sound.unheard.push((total += weight));
   }
-  sound.allowance = total * (spelling.syllabic ? SYLLABLE_TOLERANCE : TOLERANCE);
+  sound.allowance = spelling.syllabic
+    ? total * SYLLABLE_TOLERANCE
+    : (total - CHANCE_WEIGHT) * TOLERANCE;
   return sound;
 }
 

@@ -1,5 +1,5 @@
-import { latin } from './latin';
-import { table, type Rules, type Spelling } from './spelling';
+import { latin, unaccented } from './latin';
+import { DOUBLED_LETTER, table, type Rules, type Spelling } from './spelling';
 
 /** Old words, and the modern ones that a recogniser writes on hearing them. */
 const ARCHAIC = `
@@ -13,7 +13,7 @@ const RESPELT = `
   o:oh owe:oh eye:i aye:i one:won two:to too:to four:for eight:ate hour:our hours:ours our:are
   heir:air their:there theyre:there ewe:you u:you youre:your whole:hole wholly:holy sun:son
   sum:some would:wood read:red lead:led great:grate bear:bare wear:where sew:so soul:sole
-  through:threw mr:mister mrs:missus dr:doctor st:saint ok:okay
+  through:threw mr:mister mrs:missus dr:doctor st:saint ok:okay and:an
 `;
 
 const VARIANTS = table(ARCHAIC + RESPELT);
@@ -47,10 +47,10 @@ const SOUNDS: Rules = [
   [/ch?|q/g, 'k'],
   [/x/g, 'ks'],
   [/d?g(?=e[ds]?$)/, 'j'],
-  [/([aeiouy].*[^aeiou])e([ds]?)$/, '$1$2'],
+  [/^([^aeiouy]*[aeiouy].*[^aeiou])e([ds]?)$/, '$1$2'],
   [/e[ae]|ie/g, 'i'],
   [/[ae][iy]/g, 'a'],
-  [/o[aeuw]|oh$|a[uw](?![aeiou])|al(?=k)/g, 'o'],
+  [/o[aeuw]|oh$|a[uw](?![aeiouh])|al(?=k)/g, 'o'],
   [/(.)y/g, '$1i'],
 ];
 
@@ -63,8 +63,12 @@ function variants(written: string): string[] {
   ];
 }
 
+const bySound = latin(SOUNDS, variants);
+
 export const english: Spelling = {
-  ...latin(SOUNDS, variants),
+  ...bySound,
+  // No rules get all of English right, so the word as it is spelt stays among its forms.
+  fold: (word) => [...bySound.fold(word), unaccented(word).replace(...DOUBLED_LETTER)],
   // English spelling says little about a vowel, and young children say f, s or d for th.
   alike: 'aeiou iy uw bp bv vw fv dt gk mn lr sʃ ʃʧj θf θs θdt',
 };
