@@ -6,6 +6,9 @@ type Pairs = Record<string, string>;
 const PAIRS: Pairs = { '“': '”', '‘': '’', '«': '»', '„': '“', '「': '」', '"': '"', '(': ')' };
 const GERMAN_PAIRS: Pairs = { '„': '“', '‚': '‘', '»': '«', '"': '"', '(': ')' };
 
+/** The word endings that can take an apostrophe: "ducks’", "un po’". */
+const BEFORE_APOSTROPHE: Partial<Record<Language, RegExp>> = { en: /s/, it: /[aeio]/ };
+
 const LETTER = /[\p{L}\p{M}]/u;
 
 interface Opening {
@@ -14,15 +17,18 @@ interface Opening {
 }
 
 /** Apostrophes, and the mark inside a Hebrew abbreviation, only look like quotation marks. */
-function isSpelling(text: string, at: number, awaited?: string): boolean {
+function isSpelling(text: string, at: number, language: Language, awaited?: string): boolean {
   const mark = text.charAt(at);
   if (mark !== '’' && mark !== '"') return false;
   const [before, after] = [text.charAt(at - 1), text.charAt(at + 1)];
-  if (/\p{sc=Han}/u.test(before + after)) return false;
+  if (/[\p{sc=Han}\p{sc=Hangul}]/u.test(before + after)) return false;
   if (mark === '"') return LETTER.test(before) && LETTER.test(after);
   if (LETTER.test(after)) return true;
   // Inside single marks, "ducks’" is a possessive only if a later mark is left to close them.
-  return LETTER.test(before) && (awaited !== mark || /^[^‘]*’(?!\p{L})/u.test(text.slice(at + 1)));
+  return (
+    !!BEFORE_APOSTROPHE[language]?.test(before) &&
+    (awaited !== mark || /^[^‘]*’(?!\p{L})/u.test(text.slice(at + 1)))
+  );
 }
 
 /**
@@ -37,7 +43,7 @@ export function balanceQuotationMarks(text: string, language: Language): string 
 
   for (const { 0: mark, index: at } of text.matchAll(/[“”‘’«»„‚「」"()]/g)) {
     const awaited = open.at(-1)?.closer;
-    if (isSpelling(text, at, awaited)) continue;
+    if (isSpelling(text, at, language, awaited)) continue;
     // A straight mark shows which way it faces only by the space beside it.
     const isSpaced = (side: number) => mark === '"' && text.charAt(at + side).trim() === '';
     const closer = isSpaced(1) ? undefined : pairs[mark];

@@ -1,4 +1,5 @@
 import { countWords, type Faith, type Language, type Passage } from '@lamplit/core';
+import { BASMALA, followsBasmala } from './basmala';
 import type { Edition } from './editions';
 import { joinParts, joinVerses } from './join';
 import type { Library } from './library';
@@ -24,6 +25,7 @@ interface Draft {
   title: Name;
   workName: Name;
   lines: Line[];
+  opening?: string;
 }
 
 /** A passage exists when its title, its work's name and all its verses do. */
@@ -71,6 +73,7 @@ function toPassage(draft: Draft, faith: Faith, language: Language): Passage | un
     wordCount: countWords(text),
     kind: publisher ? 'quotation' : selection.work.kind,
     credit: publisher?.credit ?? OUR_CREDIT,
+    opening: draft.opening ?? null,
   };
 }
 
@@ -81,6 +84,7 @@ export async function buildShelf(
 ): Promise<Shelf> {
   const editions = library.editions(faith, language);
   const findName = nameFinder(library, faith, language);
+  const basmala = await findLine(editions, BASMALA, language);
   const entries: Entry[] = [];
   for (const selection of library.selections(faith)) {
     const lines = selection.reference.verses.map((verse) => findLine(editions, verse, language));
@@ -89,6 +93,7 @@ export async function buildShelf(
       title: findName(selection, TITLE),
       workName: findName(selection, WORK),
       lines: await Promise.all(lines),
+      opening: followsBasmala(selection.reference) ? basmala.text : undefined,
     };
     entries.push({ ...draft, passage: toPassage(draft, faith, language) });
   }

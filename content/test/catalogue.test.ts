@@ -1,4 +1,4 @@
-import { cellKey, FAITHS, LANGUAGES, passageIdIn, passageSchema } from '@lamplit/core';
+import { cellKey, FAITHS, LANGUAGES, passageIdIn, passageSchema, tokenise } from '@lamplit/core';
 import { describe, expect, it } from 'vitest';
 import { buildCatalogue } from '../src';
 import { openLibrary } from '../src/library';
@@ -20,6 +20,12 @@ describe('the catalogue', () => {
 
   it('holds passages as the API declares them', () => {
     expect(catalogue.filter((passage) => !passageSchema.safeParse(passage).success)).toEqual([]);
+  });
+
+  it.each(LANGUAGES)('sets the basmala above the start of a surah, in %s', (language) => {
+    const find = (id) => catalogue.find((passage) => passage.id === `muslim.${id}.${language}`);
+    expect(tokenise(find('ikhlas.2').opening).length).toBeGreaterThanOrEqual(4);
+    expect(find('knowledge.1').opening).toBeNull();
   });
 
   it('gives each passage an id of its own, which finds it in English', () => {

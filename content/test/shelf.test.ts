@@ -17,6 +17,7 @@ describe('building passages', () => {
     expect(part).toEqual({
       id: 'christian.walk.1.es',
       faith: 'christian',
+      opening: null,
       language: 'es',
       difficulty: 1,
       title: 'Un paseo',

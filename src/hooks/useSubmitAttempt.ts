@@ -11,7 +11,7 @@ export function useSubmitAttempt(passage: Passage) {
     const questions = await rewards.submit(attempt, passage);
     if (!attempt.passed || !navigation.isFocused()) return;
     const next = questions
-      ? ({ name: 'Quiz', params: { attempt, questions, language: passage.language } } as const)
+      ? ({ name: 'Quiz', params: { attempt, questions, passage } } as const)
       : ({ name: 'Reward', params: { attemptId: attempt.id } } as const);
     navigation.reset({ index: 1, routes: [{ name: 'ChildHome' }, next] });
   };

@@ -1,4 +1,4 @@
-import type { Language, Passage, QuizQuestion, ReadingAttempt } from '@lamplit/core';
+import type { Passage, QuizQuestion, ReadingAttempt } from '@lamplit/core';
 import { useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -24,7 +24,7 @@ type PlainRoute =
 export type Routes = Record<PlainRoute, undefined> & {
   ResetPassword: { email: string; forPasscode: boolean };
   Approval: { attempt: ReadingAttempt; passage: Passage };
-  Quiz: { attempt: ReadingAttempt; questions: QuizQuestion[]; language: Language };
+  Quiz: { attempt: ReadingAttempt; questions: QuizQuestion[]; passage: Passage };
   Reward: { attemptId: string };
   BlockEditor: { id?: string };
   FamilyPassageEditor: { id?: string };

@@ -50,7 +50,7 @@ const EXPECTED = {
   PasscodePrompt: ['For parents'],
   PasscodeSetup: ['Passcode again'],
   Permission: ['Ask for permission'],
-  Quiz: ['boot', { attempt, questions: [question, question, question], language: 'en' }],
+  Quiz: ['boot', { attempt, questions: [question, question, question], passage }],
   Reading: ['warm'],
   ReadingSettings: [/old lamp/],
   ResetPassword: ['Send code', { email: '', forPasscode: false }],

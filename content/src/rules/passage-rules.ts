@@ -1,4 +1,4 @@
-import { tokenise, type Difficulty, type Language, type Passage } from '@lamplit/core';
+import { scriptOf, tokenise, type Difficulty, type Language, type Passage } from '@lamplit/core';
 import { remember } from '../remember';
 
 const MIN_WORDS = 4;
@@ -9,17 +9,8 @@ const ENGLISH_WORDS: Record<Difficulty, [min: number, max: number]> = {
   4: [66, 110],
 };
 
-const SCRIPTS: Partial<Record<Language, string>> = {
-  ru: 'Cyrillic',
-  ar: 'Arabic',
-  he: 'Hebrew',
-  hi: 'Devanagari',
-  pa: 'Gurmukhi',
-  zh: 'Han',
-  ko: 'Hangul',
-};
 const foreignLetters = remember((language: Language) => {
-  const script = SCRIPTS[language] ?? 'Latin';
+  const script = scriptOf(language);
   return new RegExp(`(?:(?![\\p{scx=${script}}\\p{sc=Inherited}ﷺ])[\\p{L}\\p{M}])+`, 'u');
 });
 

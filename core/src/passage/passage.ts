@@ -33,6 +33,8 @@ export const passageSchema = z.object({
   kind: z.enum(['quotation', 'rendering', 'meaning', 'prayer', 'family']),
   /** The edition's short name. */
   credit: z.string(),
+  /** Shown above the text and not scored: the basmala before a surah. */
+  opening: z.string().nullish(),
 });
 export type Passage = z.infer<typeof passageSchema>;
 

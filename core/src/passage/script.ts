@@ -1,19 +1,21 @@
 import type { Language } from './passage';
 
-const LATIN = /\p{Script=Latin}/u;
-const OTHER_SCRIPTS: Partial<Record<Language, RegExp>> = {
-  ru: /\p{Script=Cyrillic}/u,
-  ar: /\p{Script=Arabic}/u,
-  he: /\p{Script=Hebrew}/u,
-  hi: /\p{Script=Devanagari}/u,
-  pa: /\p{Script=Gurmukhi}/u,
-  zh: /\p{Script=Han}/u,
-  ko: /\p{Script=Hangul}/u,
+const OTHER_SCRIPTS: Partial<Record<Language, string>> = {
+  ru: 'Cyrillic',
+  ar: 'Arabic',
+  he: 'Hebrew',
+  hi: 'Devanagari',
+  pa: 'Gurmukhi',
+  zh: 'Han',
+  ko: 'Hangul',
 };
+
+/** Unicode's name for the script that a language is written in. */
+export const scriptOf = (language: Language): string => OTHER_SCRIPTS[language] ?? 'Latin';
 
 /** Whether most letters of the text belong to the language's script. */
 export function isWrittenIn(text: string, language: Language): boolean {
-  const script = OTHER_SCRIPTS[language] ?? LATIN;
+  const script = new RegExp(`\\p{Script=${scriptOf(language)}}`, 'u');
   const letters = text.match(/\p{L}/gu) ?? [];
   return letters.filter((letter) => script.test(letter)).length * 2 > letters.length;
 }

@@ -17,10 +17,11 @@ export async function storeCatalogue(client: ClientBase, catalogue: Passage[]): 
     await client.query('DELETE FROM passages; DELETE FROM catalogue');
     await client.query(
       `INSERT INTO passages (id, faith, language, difficulty, title, text, source_ref, word_count,
-                             kind, credit, position)
+                             kind, credit, opening, position)
        SELECT * FROM ROWS FROM (
          json_to_recordset($1) AS (id text, faith text, language text, difficulty smallint,
-           title text, text text, "sourceRef" text, "wordCount" integer, kind text, credit text)
+           title text, text text, "sourceRef" text, "wordCount" integer, kind text, credit text,
+           opening text)
        ) WITH ORDINALITY`,
       [json],
     );

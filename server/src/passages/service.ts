@@ -6,7 +6,7 @@ import { sha256 } from '../digest';
 
 export const SELECT_CELL = `
   SELECT id, faith, language, difficulty, title, text, source_ref AS "sourceRef",
-         word_count AS "wordCount", kind, credit
+         word_count AS "wordCount", kind, credit, opening
   FROM passages WHERE faith = $1 AND language = $2 AND difficulty = $3 ORDER BY position`;
 
 /** A cell's passages, ready to send. */

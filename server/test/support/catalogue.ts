@@ -14,6 +14,7 @@ export const passagesFor = (cell: Cell, count: number, sentence = SENTENCE): Pas
       wordCount: countWords(text),
       kind: 'rendering',
       credit: 'Lamplit',
+      opening: null,
     };
   });
 

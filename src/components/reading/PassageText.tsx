@@ -2,6 +2,8 @@ import { isRightToLeft, type Passage, type ReadingScore } from '@lamplit/core';
 import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useRoomy } from '../../hooks/useRoomy';
+import { Text } from '../common/Text';
+import { forDisplay } from './forDisplay';
 import { layOutWords } from './layOutWords';
 import { Word } from './Word';
 
@@ -17,8 +19,8 @@ interface Props {
 }
 
 export function PassageText({ passage, score, markMissed, onSay, onReach }: Props) {
-  const { text, language, wordCount } = passage;
-  const lines = useMemo(() => layOutWords(text), [text]);
+  const { language, wordCount, opening } = passage;
+  const lines = useMemo(() => layOutWords(forDisplay(passage.text, passage)), [passage]);
   const variant = useRoomy() && wordCount <= LARGE_UP_TO_WORDS ? 'passageLarge' : 'passage';
   const { fontScale } = useWindowDimensions();
   // The space between words grows with the text. Chinese has none.
@@ -31,6 +33,11 @@ export function PassageText({ passage, score, markMissed, onSay, onReach }: Prop
       className="gap-3"
       style={{ direction: isRightToLeft(language) ? 'rtl' : 'ltr' }}
     >
+      {opening && (
+        <Text color="muted" language={language} centred>
+          {opening}
+        </Text>
+      )}
       {lines.map((line, number) => (
         <View key={number} className="flex-row flex-wrap gap-y-1" style={{ columnGap }}>
           {line.map((laid) => (

@@ -10,12 +10,14 @@ import { Screen } from '../../components/common/Screen';
 import { Submit } from '../../components/common/Submit';
 import { Text } from '../../components/common/Text';
 import { Lamp } from '../../components/lamp/Lamp';
+import { forDisplay } from '../../components/reading/forDisplay';
 import { useAction } from '../../hooks/useAction';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function QuizScreen({ navigation, route }: ScreenProps<'Quiz'>) {
-  const { attempt, questions, language } = route.params;
+  const { attempt, questions, passage } = route.params;
+  const { language } = passage;
   const { t } = useTranslation();
   const [index, setIndex] = useState(0);
   const [answers, setAnswers] = useState<number[]>([]);
@@ -73,14 +75,17 @@ export function QuizScreen({ navigation, route }: ScreenProps<'Quiz'>) {
       {phrase && (
         <View className="rounded-2xl bg-child-tint p-4">
           <Text variant="passage" language={language} centred>
-            {phrase}
+            {forDisplay(phrase, passage)}
           </Text>
         </View>
       )}
       <Choices
         label={ask}
         language={language}
-        options={question.options.map((label, value) => ({ label, value }))}
+        options={question.options.map((option, value) => ({
+          label: forDisplay(option, passage),
+          value,
+        }))}
         value={answers[index]}
         onChange={(answer) => setAnswers([...answers.slice(0, index), answer])}
       />

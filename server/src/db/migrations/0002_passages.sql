@@ -10,7 +10,8 @@ CREATE TABLE passages (
   source_ref text NOT NULL,
   word_count integer NOT NULL,
   kind text NOT NULL,
-  credit text NOT NULL
+  credit text NOT NULL,
+  opening text
 );
 CREATE INDEX ON passages (faith, language, difficulty, position);
 
