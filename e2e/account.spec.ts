@@ -42,7 +42,7 @@ test('the production Billing shows a spinner and no plans while it checks, then 
   expect((await reply.json()).account.subscriptionStatus).toBe('trial');
 });
 
-test('an Apple account chooses a password with its passcode, and a phone outside a family is told the risk', async ({
+test('an Apple account gives the parent’s email and a password, and a phone outside a family is told the risk', async ({
   phone,
 }) => {
   await phone.install({ accessError: 'invalidAccountType' });
@@ -52,8 +52,7 @@ test('an Apple account chooses a password with its passcode, and a phone outside
   await setup.subscription(phone);
   await setup.passcode(phone);
   await phone.sees('Use at least 8 characters');
-  await phone.field('Password').fill(phone.login.password);
-  await phone.tap('Save');
+  await phone.signIn(phone.login, 'Save');
 
   await phone.tap('Ask for permission');
   await phone.sees('your child can switch the lock off');

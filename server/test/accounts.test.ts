@@ -70,7 +70,10 @@ describe('the account', () => {
 
   it('does not let a token replace the password', async () => {
     const { email, token } = await api.signUp();
-    const change = api.call('PUT /account/password', { token, body: { password: 'child’s own' } });
+    const change = api.call('PUT /account/password', {
+      token,
+      body: { email, password: 'child’s own' },
+    });
     await expectProblem(change, 'passwordAlreadySet', 'password');
     await api.logIn(email).expect(200);
   });

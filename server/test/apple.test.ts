@@ -36,14 +36,18 @@ it('makes an account, and finds it again by subject whatever the email', async (
   }
 });
 
-it('lets such an account choose a password, once', async () => {
+it('lets such an account choose the parent’s email and a password, once', async () => {
   const { token, account } = (await signIn(await proofOf())).body;
   await api.logIn(account.email).expect(401);
 
-  const choose = () => api.call('PUT /account/password', { token, body: { password: PASSWORD } });
-  expect(tally(await times(2, choose))).toEqual({ 200: 1, 409: 1 });
+  const choose = (email) =>
+    api.call('PUT /account/password', { token, body: { email, password: PASSWORD } });
+  await expectProblem(choose((await api.signUp()).email), 'emailTaken', 'email');
+  const email = `parent-of-${account.email}`;
+  expect(tally(await times(2, () => choose(email)))).toEqual({ 200: 1, 409: 1 });
 
-  expect((await api.logIn(account.email)).body.account).toEqual({ ...account, hasPassword: true });
+  expect((await api.logIn(email)).body.account).toEqual({ ...account, email, hasPassword: true });
+  await api.logIn(account.email).expect(401);
 });
 
 it('never takes over an account by its email', async () => {

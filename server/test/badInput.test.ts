@@ -22,7 +22,7 @@ const GOOD_BODIES = {
   'POST /auth/forgot': { email: credentials.email },
   'POST /auth/reset': { ...credentials, code: '123456' },
   'POST /auth/apple': { identityToken: 'unknown', nonce: 'unknown' },
-  'PUT /account/password': { password: PASSWORD },
+  'PUT /account/password': credentials,
   'POST /subscription/purchase': { planId: 'monthly' },
   'PUT /cause': { type: 'worship', name: 'Église du Phare', city: 'Brest' },
 };

@@ -1,7 +1,7 @@
 import { problemSchema, type ProblemCode } from '@lamplit/core';
 import { isAxiosError, isCancel } from 'axios';
 
-export type ApiFailure = ProblemCode | 'offline' | 'timeout';
+type ApiFailure = ProblemCode | 'offline' | 'timeout';
 
 export class ApiError extends Error {
   constructor(readonly kind: ApiFailure) {

@@ -7,7 +7,7 @@ import { quizCalls } from './modules/quiz';
 import { subscriptionCalls } from './modules/subscription';
 
 export type { ApiConfig } from './client';
-export { ApiError, type ApiFailure } from './error';
+export { ApiError } from './error';
 
 export type Api = ReturnType<typeof createApi>;
 

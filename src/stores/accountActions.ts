@@ -1,4 +1,4 @@
-import type { Session } from '@lamplit/core';
+import type { Credentials, Session } from '@lamplit/core';
 import { ApiError, type Api } from '../api';
 import type { Services } from '../services/types';
 import type { GateStore } from './gateStore';
@@ -30,14 +30,14 @@ export const createAccountActions = ({ services, saved, lock, gate, api }: Parts
     return identityToken ? api.auth.signInWithApple({ identityToken, nonce }) : null;
   },
 
-  async setFirstPassword(email: string, password: string) {
+  async setFirstPassword(credentials: Credentials) {
     try {
-      const account = await api.account.setFirstPassword(password);
+      const account = await api.account.setFirstPassword(credentials);
       await saved.update('session', (session) => session && { ...session, account });
     } catch (error) {
       if (!(error instanceof ApiError && error.kind === 'passwordAlreadySet')) throw error;
       // An earlier try got through and its reply was lost. This shows that the parent knows it.
-      await saved.set('session', await api.auth.signIn({ email, password }));
+      await saved.set('session', await api.auth.signIn(credentials));
     }
   },
 

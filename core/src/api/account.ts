@@ -28,7 +28,6 @@ export const loginSchema = z.object({ email, password: password.min(1, 'required
 export const refreshSchema = z.object({ refreshToken: secret });
 export const forgotSchema = z.object({ email });
 export const resetSchema = z.object({ email, code, password: newPassword });
-export const firstPasswordSchema = z.object({ password: newPassword });
 /** `nonce` is the raw value. The identity token carries its SHA-256, in hex. */
 export const appleSignInSchema = z.object({ identityToken: secret, nonce: secret });
 

@@ -9,7 +9,7 @@ export const accountController = ({ db, now }: Context) =>
       res.json(await readAccount(db, res.locals.accountId, now()));
     },
     async setPassword(req, res) {
-      await setFirstPassword(db, res.locals.accountId, validFirstPassword(req.body).password);
+      await setFirstPassword(db, res.locals.accountId, validFirstPassword(req.body));
       res.json(await readAccount(db, res.locals.accountId, now()));
     },
     async remove(_req, res) {

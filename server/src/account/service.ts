@@ -1,4 +1,5 @@
-import type { ParentAccount } from '@lamplit/core';
+import type { Credentials, ParentAccount } from '@lamplit/core';
+import pg from 'pg';
 import { hashSecret } from '../auth/secrets';
 import type { Sql } from '../db/database';
 import { notSignedIn, Refusal } from '../refusal';
@@ -13,6 +14,13 @@ interface NewAccount {
 type AccountRow = Term &
   Pick<ParentAccount, 'email' | 'causeId' | 'hasPassword'> & { createdAt: Date };
 
+const UNIQUE_VIOLATION = '23505';
+
+const emailTaken = () =>
+  new Refusal('emailTaken', 'email already has an account. Sign in, or reset its password.', {
+    field: 'email',
+  });
+
 export async function createAccount(sql: Sql, account: NewAccount, now: Date): Promise<string> {
   const [created] = await sql.query<{ id: string }>(
     `INSERT INTO accounts (email, password_hash, apple_subject, created_at) VALUES ($1, $2, $3, $4)
@@ -20,9 +28,7 @@ export async function createAccount(sql: Sql, account: NewAccount, now: Date): P
     [account.email, account.passwordHash, account.appleSubject, now],
   );
   if (created) return created.id;
-  throw new Refusal('emailTaken', 'email already has an account. Sign in, or reset its password.', {
-    field: 'email',
-  });
+  throw emailTaken();
 }
 
 export async function readAccount(sql: Sql, id: string, now: Date): Promise<ParentAccount> {
@@ -48,11 +54,24 @@ export async function readAccount(sql: Sql, id: string, now: Date): Promise<Pare
 }
 
 /** The token lives on the child's phone, so it may set a first password and never replace one. */
-export async function setFirstPassword(sql: Sql, id: string, password: string): Promise<void> {
-  const [updated] = await sql.query(
-    'UPDATE accounts SET password_hash = $2 WHERE id = $1 AND password_hash IS NULL RETURNING id',
-    [id, await hashSecret(password)],
-  );
+/** The email changes too: on a child's phone, Apple's is the child's, and reset codes go to it. */
+export async function setFirstPassword(
+  sql: Sql,
+  id: string,
+  { email, password }: Credentials,
+): Promise<void> {
+  const [updated] = await sql
+    .query(
+      `WITH voided AS (DELETE FROM reset_codes WHERE account_id = $1)
+     UPDATE accounts SET email = $2, password_hash = $3
+     WHERE id = $1 AND password_hash IS NULL RETURNING id`,
+      [id, email, await hashSecret(password)],
+    )
+    .catch((error: unknown) => {
+      throw error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION
+        ? emailTaken()
+        : error;
+    });
   if (updated) return;
   throw new Refusal('passwordAlreadySet', 'password is already set. Reset it by email.', {
     field: 'password',

@@ -1,4 +1,4 @@
-import { firstPasswordSchema } from '@lamplit/core';
+import { signupSchema } from '@lamplit/core';
 import { validator } from '../validate';
 
-export const validFirstPassword = validator(firstPasswordSchema);
+export const validFirstPassword = validator(signupSchema);

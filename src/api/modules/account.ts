@@ -1,9 +1,9 @@
-import { accountSchema } from '@lamplit/core';
+import { accountSchema, type Credentials } from '@lamplit/core';
 import { z } from 'zod';
 import type { Client } from '../client';
 
 export const accountCalls = ({ signed }: Client) => ({
-  setFirstPassword: (password: string) =>
-    signed(accountSchema, { method: 'put', url: '/account/password', data: { password } }),
+  setFirstPassword: (data: Credentials) =>
+    signed(accountSchema, { method: 'put', url: '/account/password', data }),
   remove: () => signed(z.unknown(), { method: 'delete', url: '/account' }),
 });

@@ -1,11 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  EMAIL_MAX,
-  loginSchema,
-  PASSWORD_LENGTH,
-  signupSchema,
-  type Credentials,
-} from '@lamplit/core';
+import { loginSchema, signupSchema, type Credentials } from '@lamplit/core';
 import type { PropsWithChildren } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,17 +18,16 @@ interface Props extends PropsWithChildren {
   purpose: 'signUp' | 'signIn' | 'passcode';
   title: string;
   intro: string;
-  email?: string;
   action(credentials: Credentials): Promise<void>;
 }
 
-export function CredentialsForm({ purpose, title, intro, email = '', action, children }: Props) {
+export function CredentialsForm({ purpose, title, intro, action, children }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isNew = purpose === 'signUp';
   const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(isNew ? signupSchema : loginSchema),
-    defaultValues: { email, password: '' },
+    defaultValues: { email: '', password: '' },
   });
   const { run, busy, error } = useAction(action);
   const submit = handleSubmit((credentials) => run(credentials));
@@ -58,7 +51,7 @@ export function CredentialsForm({ purpose, title, intro, email = '', action, chi
           name="email"
           kind="email"
           label={t('auth.email')}
-          max={EMAIL_MAX}
+          hint={isNew ? t('auth.ownEmail') : undefined}
         />
         <Field
           control={control}
@@ -66,7 +59,6 @@ export function CredentialsForm({ purpose, title, intro, email = '', action, chi
           kind="password"
           label={t('auth.password')}
           hint={isNew ? t('auth.passwordHint') : undefined}
-          max={PASSWORD_LENGTH.max}
           onSubmit={submit}
         />
       </View>

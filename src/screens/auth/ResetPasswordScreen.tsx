@@ -1,11 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  EMAIL_MAX,
-  forgotSchema,
-  PASSWORD_LENGTH,
-  resetSchema,
-  type PasswordReset,
-} from '@lamplit/core';
+import { forgotSchema, resetSchema, type PasswordReset } from '@lamplit/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -52,13 +46,7 @@ export function ResetPasswordScreen({ route: { params } }: ScreenProps<'ResetPas
         text={sentTo ? t('auth.codeSent', { email: sentTo }) : t('auth.resetIntro')}
       />
       <View className="gap-1">
-        <Field
-          control={control}
-          name="email"
-          kind="email"
-          label={t('auth.email')}
-          max={EMAIL_MAX}
-        />
+        <Field control={control} name="email" kind="email" label={t('auth.email')} />
         {sentTo && (
           <>
             <Field autoFocus control={control} name="code" kind="code" label={t('auth.code')} />
@@ -68,7 +56,6 @@ export function ResetPasswordScreen({ route: { params } }: ScreenProps<'ResetPas
               kind="password"
               label={t('auth.newPassword')}
               hint={t('auth.passwordHint')}
-              max={PASSWORD_LENGTH.max}
               onSubmit={save}
             />
             <Submit

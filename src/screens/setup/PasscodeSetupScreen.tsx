@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { firstPasswordSchema, newPasscodeSchema, PASSWORD_LENGTH } from '@lamplit/core';
+import { newPasscodeSchema, signupSchema } from '@lamplit/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,8 +13,8 @@ import { useAction } from '../../hooks/useAction';
 import { useSetupStep } from '../../hooks/useSetupStep';
 import { useSaved, useStores } from '../../hooks/useStores';
 
-const withPassword = newPasscodeSchema.safeExtend(firstPasswordSchema.shape);
-const withoutPassword = newPasscodeSchema.safeExtend({ password: z.string() });
+const withPassword = newPasscodeSchema.safeExtend(signupSchema.shape);
+const withoutPassword = newPasscodeSchema.safeExtend({ email: z.string(), password: z.string() });
 
 export function PasscodeSetupScreen() {
   const { t } = useTranslation();
@@ -25,11 +25,11 @@ export function PasscodeSetupScreen() {
   const needsPassword = step.inSetup && parent?.hasPassword === false;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(needsPassword ? withPassword : withoutPassword),
-    defaultValues: { passcode: '', repeated: '', password: '' },
+    defaultValues: { passcode: '', repeated: '', email: '', password: '' },
   });
 
-  const save = useAction(async ({ passcode, password }: z.infer<typeof withPassword>) => {
-    if (needsPassword) await account.setFirstPassword(parent.email, password);
+  const save = useAction(async ({ passcode, ...credentials }: z.infer<typeof withPassword>) => {
+    if (needsPassword) await account.setFirstPassword(credentials);
     await gate.setPasscode(passcode);
   }, step.moveOn);
   const submit = handleSubmit((values) => save.run(values));
@@ -61,11 +61,17 @@ export function PasscodeSetupScreen() {
           <Notice text={t('passcode.passwordWhy')} />
           <Field
             control={control}
+            name="email"
+            kind="email"
+            label={t('auth.email')}
+            hint={t('auth.ownEmail')}
+          />
+          <Field
+            control={control}
             name="password"
             kind="password"
             label={t('auth.password')}
             hint={t('auth.passwordHint')}
-            max={PASSWORD_LENGTH.max}
             onSubmit={submit}
           />
         </>
