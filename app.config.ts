@@ -27,6 +27,7 @@ const config: ExpoConfig = {
   name: 'Lamplit',
   slug: 'lamplit',
   platforms: ['ios'],
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './src/assets/icon.png',
   ios: {

@@ -43,6 +43,6 @@ export function setupActions(stores: Stores, session: Session, options: FamilyOp
     () =>
       saved.set('settings', { ...defaultReadingSettings(profile.ageBand), ...options.settings }),
     () => shelf.download(profile),
-    locking.arm,
+    stores.lock.arm,
   ];
 }

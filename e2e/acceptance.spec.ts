@@ -7,6 +7,7 @@ test('1. Schedule lock', async ({ phone }) => {
   await setUpThrough(phone, 'trial');
   await phone.expectOpens('Blocks');
 
+  await phone.openDashboard();
   await phone.tap('Schedule');
   await phone.tap('Add a lock time');
   await phone.field('Name').fill('Homework');

@@ -16,6 +16,9 @@ test.describe('a child cannot get out', () => {
     await phone.signIn(childsOwn);
     await phone.sees('isn’t the account that set this phone up');
 
+    await phone.leaveAndReturn();
+    await expect(phone.field('Password')).toHaveValue('');
+
     await phone.signIn(phone.login);
     await setup.passcode(phone, '246810');
     await phone.sees(/Last reset: Jan 13/);

@@ -94,11 +94,16 @@ test('a revoked permission is noticed, and repaired through the picker even when
   await phone.expectShielded('Blocks');
 });
 
-test('allowed beats locked, and a selection past the cap is refused', async ({ phone }) => {
+test('allowed beats locked, a choice survives a visit to Settings, and a selection past the cap is refused', async ({
+  phone,
+}) => {
   await phone.withFamily();
   await phone.openDashboard();
   await phone.tap('Apps');
   await phone.pickApps(/Choose apps to allow/, 'Blocks');
+  await phone.leaveAndReturn();
+  await phone.openDashboard();
+  await phone.tap('Apps');
   await phone.tap('Save');
   await phone.expectOpens('Blocks');
 

@@ -11,6 +11,7 @@ test('no request holds the nickname, a transcript or a family passage', async ({
   page.on('request', (request) => requests.push(request));
   await phone.install({ typedWords: 'marmalade zeppelin' });
   await setUpThrough(phone, 'trial');
+  await phone.openDashboard();
   await phone.tap('Reading settings');
   await phone.toggle(/^Quiz after reading/).click();
   await phone.tap('Back');

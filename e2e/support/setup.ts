@@ -44,7 +44,7 @@ export const setup = {
   async trial(phone) {
     await phone.readAloud();
     await phone.tap('Turn the lock on');
-    await phone.sees('Parent dashboard');
+    await phone.sees('Ready to read?');
   },
 };
 

@@ -1,6 +1,5 @@
 import type { PlanId } from '@lamplit/core';
 import { useQuery } from '@tanstack/react-query';
-import type { BillingResult } from '../services/types';
 import { Refusal } from '../stores/refusal';
 import { useAction } from './useAction';
 import { useSaved, useStores } from './useStores';
@@ -30,7 +29,7 @@ export function useOffer() {
 export function useCheckout() {
   const { billing, saved } = useStores();
   return useAction(async (planId: PlanId | null) => {
-    const result: BillingResult = await (planId ? billing.purchase(planId) : billing.restore());
+    const result = await (planId ? billing.purchase(planId) : billing.restore());
     await saved.set('entitlement', result.entitlement);
     if (result.error) throw new Refusal(result.error);
   });

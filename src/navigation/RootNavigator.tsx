@@ -9,11 +9,14 @@ import { usePalette } from '../hooks/usePalette';
 import { usePassageDownload } from '../hooks/usePassages';
 import { useGate, useSaved } from '../hooks/useStores';
 import { useEntitlementCheck } from '../hooks/useSubscription';
-import type { Routes } from './routes';
+import type { RouteName, Routes } from './routes';
 import { SCREENS } from './screens';
 import { stageOf } from './stages';
 
 const Stack = createNativeStackNavigator<Routes>();
+
+/** A finger that follows the line from the edge would swipe these away. */
+const READ_WITH_A_FINGER: RouteName[] = ['Reading', 'TrialReading'];
 
 /** Refreshes what the server knows, with no screen waiting for it. */
 function BackgroundRefresh() {
@@ -34,12 +37,20 @@ export function RootNavigator() {
       <StatusBar style="auto" />
       <BackgroundRefresh />
       <NavigationContainer direction={useDirection()} documentTitle={{ enabled: false }}>
-        <Stack.Navigator screenOptions={{ headerShown: false, animation, contentStyle }}>
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            fullScreenGestureEnabled: false,
+            animation,
+            contentStyle,
+          }}
+        >
           {routes.map((name) => (
             <Stack.Screen
               key={name}
               name={name}
               navigationKey={key}
+              options={{ gestureEnabled: !READ_WITH_A_FINGER.includes(name) }}
               component={SCREENS[name] as ComponentType}
             />
           ))}

@@ -1,16 +1,23 @@
 import type { FamilyDraft, Language, ShieldLook } from '@lamplit/core';
 import { onlineManager } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
 import { createApi } from '../api';
 import type { Services } from '../services/types';
 import { createAccountActions } from './accountActions';
 import { createGateStore } from './gateStore';
 import { createHistory } from './history';
-import { createLockActions } from './lockActions';
+import { createLockActions, type AppChoice } from './lockActions';
 import { createLockStore } from './lockStore';
 import { createRewardActions } from './rewardActions';
 import { openSavedStore } from './savedStore';
 import { createShelfStore } from './shelfStore';
 import { unattended } from './unattended';
+
+/** A parent's unsaved work, in memory only. */
+export interface Drafts {
+  apps?: Partial<AppChoice>;
+  [passage: `passage.${string}`]: FamilyDraft | undefined;
+}
 
 export type Stores = Awaited<ReturnType<typeof openStores>>;
 
@@ -37,7 +44,6 @@ export async function openStores(services: Services, phoneLanguage: Language, sh
     account: createAccountActions(parts),
     rewards: createRewardActions(parts),
     locking: createLockActions(services, saved, lock),
-    /** Family passages being typed. Fetching a verse from another app closes the parent area. */
-    drafts: new Map<string | undefined, FamilyDraft>(),
+    drafts: createStore<Drafts>(() => ({})),
   };
 }

@@ -12,7 +12,6 @@ import { upsert, without } from '../utils/byId';
 import type { LockStore } from './lockStore';
 import { Refusal } from './refusal';
 import type { SavedStore } from './savedStore';
-import { ownerIdOf } from './selectors';
 
 export type AppChoice = Pick<LockPolicy, 'lockedTokens' | 'allowedTokens'>;
 
@@ -58,11 +57,4 @@ export const createLockActions = (services: Services, saved: SavedStore, lock: L
     lock.change('ledger', (ledger) => pauseLock(ledger, services.now(), minutes)),
 
   lockNow: () => lock.change('ledger', lockNow),
-
-  arm: () =>
-    lock.change('setup', (setup) => ({
-      ...setup,
-      armed: true,
-      accountId: ownerIdOf(saved.getState()),
-    })),
 });

@@ -4,9 +4,9 @@ import type { Services } from '../services/types';
 import { createQueue } from '../utils/queue';
 import { Refusal } from './refusal';
 import type { Saved, SavedStore } from './savedStore';
-import { lockInputsOf } from './selectors';
+import { lockInputsOf, ownerIdOf } from './selectors';
 
-type LockRecord = 'setup' | 'policy' | 'schedule' | 'ledger';
+type LockRecord = 'policy' | 'schedule' | 'ledger';
 
 export type LockStore = ReturnType<typeof createLockStore>;
 
@@ -34,8 +34,7 @@ export function createLockStore(services: Services, saved: SavedStore, shield: S
   }
 
   /** Whether the shield now follows what is saved. */
-  async function applyPlan(): Promise<boolean> {
-    const state = saved.getState();
+  async function applyPlan(state: Saved = saved.getState()): Promise<boolean> {
     if (!state.setup.armed) return true;
     // A plan made without these would undo the one that iOS holds, so that one stays.
     if (!state.policy || !state.schedule) return false;
@@ -76,6 +75,15 @@ export function createLockStore(services: Services, saved: SavedStore, shield: S
       if (closeElapsed(ledger, now) === ledger) return;
       await saved.update('ledger', (latest) => closeElapsed(latest, now));
     },
+
+    /** Setup counts as finished only once iOS holds the plan. */
+    arm: () =>
+      inTurn(async () => {
+        const state = saved.getState();
+        const setup = { ...state.setup, armed: true, accountId: ownerIdOf(state) };
+        if (!(await applyPlan({ ...state, setup }))) throw new Refusal('lockRefused');
+        await saved.set('setup', setup);
+      }),
 
     disarm: () =>
       inTurn(async () => {

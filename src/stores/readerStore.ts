@@ -33,8 +33,6 @@ interface Turn {
 // A voice would spell out the printed sign for the divine name.
 const pronounceable = (text: string) => text.replace(/ה['׳]/g, 'הַשֵּׁם');
 
-export type ReaderStore = ReturnType<typeof createReaderStore>;
-
 /** One passage being read aloud. The microphone and the voice take turns and are never on together. */
 export function createReaderStore(
   { speech, voice, now }: Pick<Services, 'speech' | 'voice' | 'now'>,
@@ -88,6 +86,7 @@ export function createReaderStore(
       const end = await current.listening.ended;
       if (end !== 'finished') return end;
       if (!current.wordToSay || current.end) break;
+      store.setState({ microphone: 'opening' });
       await speak(current.wordToSay);
       current.wordToSay = undefined;
     } while (!current.end);

@@ -15,8 +15,6 @@ import { createQueue } from '../utils/queue';
 import { Refusal } from './refusal';
 import type { SavedStore } from './savedStore';
 
-export type ShelfStore = ReturnType<typeof createShelfStore>;
-
 /** The passages that this phone can deal with no network, and their meanings in its own language. */
 export function createShelfStore(
   storage: KeyValueStore,

@@ -21,8 +21,6 @@ export interface ScreenTimeStandInOptions {
   pick(request: PickerRequest): Promise<string[] | null>;
 }
 
-export type ScreenTimeStandIn = ReturnType<typeof createScreenTimeStandIn>;
-
 /** How often a launch reads `notDetermined` before the real status arrives. */
 const UNSETTLED_READS = 2;
 

@@ -1,7 +1,7 @@
 import type { LockPlan, Wake } from '@lamplit/core';
 import type { AuthorizationStatus } from '../../../modules/screen-time/bridge';
 
-export interface Activity {
+interface Activity {
   wake: Wake;
   /** The start of the occurrence that the phone was last used in, until its end is reported. */
   runningSince: number | null;

@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   hint?: string;

@@ -1,7 +1,9 @@
+import { EMAIL_MAX, PASSWORD_LENGTH } from '@lamplit/core';
 import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useForgetSecret } from '../../hooks/useForgetSecret';
 import { useStores } from '../../hooks/useStores';
 import { FieldNote } from './FieldNote';
 import { IconButton } from './IconButton';
@@ -36,6 +38,11 @@ const SHAPES: Partial<Record<keyof typeof KINDS, string>> = {
   passcode: 'text-center text-title tracking-widest',
 };
 
+const LIMITS: Partial<Record<keyof typeof KINDS, number>> = {
+  email: EMAIL_MAX,
+  password: PASSWORD_LENGTH.max,
+};
+
 interface Props<Values extends FieldValues, Output> extends Pick<
   TextInputProps,
   'autoFocus' | 'editable'
@@ -51,7 +58,16 @@ interface Props<Values extends FieldValues, Output> extends Pick<
 }
 
 export function Field<Values extends FieldValues, Output>(props: Props<Values, Output>) {
-  const { control, name, label, kind = 'text', hint, max, onSubmit, ...input } = props;
+  const {
+    control,
+    name,
+    label,
+    kind = 'text',
+    hint,
+    max = LIMITS[kind],
+    onSubmit,
+    ...input
+  } = props;
   const { t } = useTranslation();
   const { gate } = useStores();
   const {
@@ -60,6 +76,7 @@ export function Field<Values extends FieldValues, Output>(props: Props<Values, O
   } = useController({ control, name });
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  useForgetSecret('secureTextEntry' in KINDS[kind] ? value : undefined, () => onChange(''));
   const edge = error ? 'border-danger-ink' : focused ? 'border-action' : 'border-outline';
 
   return (

@@ -1,17 +1,22 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Confirm } from './Confirm';
 
-/** Asks before Back throws away what was typed. A form that has saved leaves with `popTo`. */
+/** Asks before Back throws work away. A screen that has saved it leaves by any other action. */
 export function LeaveGuard({ dirty }: { dirty: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
   usePreventRemove(dirty, ({ data: { action } }) =>
-    action.type === 'POP_TO' ? navigation.dispatch(action) : setHeld(action),
+    action.type === 'GO_BACK' || action.type === 'POP'
+      ? setHeld(action)
+      : navigation.dispatch(action),
   );
+
+  // iOS can freeze when a sheet opens over a swipe that is springing back.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !dirty }), [navigation, dirty]);
 
   if (!held) return null;
   return (

@@ -18,7 +18,13 @@ export function Sheet({ title, onClose, children }: Props) {
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      supportedOrientations={['portrait', 'landscape']}
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <ThemeProvider>
         <View className="flex-1 bg-scrim" style={{ paddingTop: insets.top }}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="min-h-11 grow" />

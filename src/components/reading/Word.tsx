@@ -5,7 +5,7 @@ import { Pressable, type View } from 'react-native';
 import { Text, type TextVariant } from '../common/Text';
 import type { LaidWord } from './layOutWords';
 
-export type WordState = 'unread' | 'heard' | 'missed';
+type WordState = 'unread' | 'heard' | 'missed';
 
 // The underline and the dots tell the states apart for a child who cannot tell the colours apart.
 const LOOKS: Record<WordState, string> = {

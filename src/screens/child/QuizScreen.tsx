@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Choices } from '../../components/common/Choices';
 import { Intro } from '../../components/common/Intro';
+import { LeaveGuard } from '../../components/common/LeaveGuard';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { Screen } from '../../components/common/Screen';
 import { Submit } from '../../components/common/Submit';
@@ -59,6 +60,7 @@ export function QuizScreen({ navigation, route }: ScreenProps<'Quiz'>) {
     <Screen
       key={index}
       title={count}
+      onBack={index > 0 ? () => setIndex(index - 1) : undefined}
       pinned={<ProgressBar label={count} value={(index + 1) / total} />}
       footer={
         <Submit
@@ -89,6 +91,7 @@ export function QuizScreen({ navigation, route }: ScreenProps<'Quiz'>) {
         value={answers[index]}
         onChange={(answer) => setAnswers([...answers.slice(0, index), answer])}
       />
+      <LeaveGuard dirty />
     </Screen>
   );
 }

@@ -58,9 +58,8 @@ function Reading({ passage, onAnother }: { passage: Passage; onAnother(): void }
   }
 
   const { problem, microphone } = reader;
-  const cannotListen = problem === 'modelMissing' || problem === 'dictationOff';
-  const offerHelp =
-    (stuck || cannotListen) && microphone === 'off' && problem !== 'microphoneDenied';
+  // A recogniser that is broken looks like an interruption every time, and would never reach three fails.
+  const offerHelp = microphone === 'off' && (problem ? problem !== 'microphoneDenied' : stuck);
   const footer =
     submit.error && attempt ? (
       <Failure error={submit.error} onRetry={() => submit.run(attempt)} />

@@ -9,6 +9,7 @@ import { Row } from '../../components/common/Row';
 import { StepScreen } from '../../components/common/StepScreen';
 import { Submit } from '../../components/common/Submit';
 import { useAction } from '../../hooks/useAction';
+import { useKeepDraft } from '../../hooks/useKeepDraft';
 import { useSetupStep } from '../../hooks/useSetupStep';
 import { useSaved, useStores } from '../../hooks/useStores';
 import type { PickerRequest } from '../../services/screenTime/types';
@@ -20,14 +21,15 @@ type Role = PickerRequest['role'];
 
 export function AppSelectionScreen() {
   const { t } = useTranslation();
-  const { services, locking, gate } = useStores();
+  const { services, locking, gate, drafts } = useStores();
   const step = useSetupStep();
   // Tokens from before a revocation are void, so a repair starts from nothing.
   const repairing = useSaved(isAccessLost);
   const policy = useSaved((saved) => (repairing ? null : saved.policy));
   const outsideFamily = useSaved((saved) => saved.access?.mode === 'individual');
   const readOnly = step.readOnly && !repairing;
-  const [picked, setPicked] = useState<Partial<AppChoice>>();
+  const [picked, setPicked] = useState(drafts.getState().apps);
+  useKeepDraft('apps', picked);
   const choice: AppChoice = {
     lockedTokens: policy?.lockedTokens ?? [],
     allowedTokens: policy?.allowedTokens ?? [],

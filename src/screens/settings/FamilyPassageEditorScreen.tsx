@@ -7,7 +7,7 @@ import {
   type ChildProfile,
   type FamilyDraft,
 } from '@lamplit/core';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,28 +20,25 @@ import { SelectRow } from '../../components/common/SelectRow';
 import { Submit } from '../../components/common/Submit';
 import { LANGUAGE_OPTIONS } from '../../constants/languages';
 import { useAction } from '../../hooks/useAction';
+import { useKeepDraft } from '../../hooks/useKeepDraft';
 import { useSaved, useStores } from '../../hooks/useStores';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 
 function Editor({ id, profile }: { id?: string; profile: ChildProfile }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { shelf, services, drafts, gate } = useStores();
+  const { shelf, services, drafts } = useStores();
+  const draftKey = `passage.${id ?? 'new'}` as const;
   const existing = useSaved((saved) => saved.familyPassages.find((passage) => passage.id === id));
   const [initial] = useState<FamilyDraft>(
     existing ?? { title: '', text: '', language: profile.language },
   );
-  const { control, handleSubmit, setValue, getValues } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(familyDraftSchema),
-    defaultValues: drafts.get(id) ?? initial,
+    defaultValues: drafts.getState()[draftKey] ?? initial,
   });
   const { title, text, language } = { ...initial, ...useWatch({ control }) };
-
-  useEffect(
-    () => () =>
-      void (gate.getState().gate === 'open' ? drafts.delete(id) : drafts.set(id, getValues())),
-    [drafts, gate, getValues, id],
-  );
+  useKeepDraft(draftKey, { title, text, language });
 
   const leave = () => navigation.popTo('FamilyPassages');
   const save = useAction(

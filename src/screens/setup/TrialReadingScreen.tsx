@@ -12,12 +12,14 @@ import { useStores } from '../../hooks/useStores';
 
 function Trial({ passage }: { passage: Passage }) {
   const { t } = useTranslation();
-  const { locking, gate, services } = useStores();
+  const { lock, gate, services } = useStores();
   const reader = useReader(passage);
   const arm = useAction(async () => {
     // Before iOS 26.5 the shield's button can only reach the app through a notification.
     await gate.whileBusy(services.askToNotify());
-    await locking.arm();
+    await lock.arm();
+    // The child has just read along, and may be the one holding the phone.
+    gate.close();
   });
 
   const passed = reader.last?.outcome === 'passed';

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import { reloadAppAsync } from 'expo';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales } from 'expo-localization';
 import { requestPermissionsAsync } from 'expo-notifications';
@@ -22,6 +23,12 @@ export function createDeviceServices(apiUrl: string): Services {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const locales = getLocales();
   const [calendar] = getCalendars();
+
+  // Hermes keeps the time zone that it started in, so after a journey the screens would disagree with the shield.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active' && getCalendars()[0].timeZone !== calendar.timeZone)
+      void reloadAppAsync();
+  });
 
   return {
     // Left alone, iOS fills these two with its version and the phone's languages.

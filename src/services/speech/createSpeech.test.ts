@@ -64,6 +64,7 @@ describe('no word is lost or doubled, and the microphone ends closed', () => {
     ['two ends', 'start|i:a red|FINISH|F:a red kite|end|end', 'a red kite'],
     ['an end during a long pause, sent twice', 'start|i:A red kite|~|error:no-speech|end|end|start|i:Flies high|FINISH|end', 'A red kite Flies high'],
     ['a stop that is never answered', 'start|i:A red kite|FINISH', 'A red kite'],
+    ['a call just after Finish', 'start|i:A red kite|FINISH|error:interrupted|end', 'A red kite'],
     ['a call', 'start|i:A red|error:interrupted|end', 'A red', 'interrupted'],
     ['leaving the screen', 'start|i:A|CANCEL|error:aborted|end', 'A', 'interrupted'],
     ['leaving before the start has come', 'CANCEL|error:aborted|end|start', '', 'interrupted'],

@@ -75,7 +75,7 @@ export function createSpeech(
 
         const heardBefore = transcript.text();
         const cause = await runOnce(locale);
-        const ending = (cause && ENDINGS[cause]) ?? wish.end;
+        const ending = wish.end ?? (cause && ENDINGS[cause]);
         if (ending) return ending;
 
         silentRuns = transcript.text() === heardBefore ? silentRuns + 1 : 0;

@@ -6,7 +6,7 @@ import type {
 
 export type RecogniserError = ExpoSpeechRecognitionErrorCode;
 
-export interface RecogniserResult {
+interface RecogniserResult {
   isFinal: boolean;
   results: { transcript: string }[];
 }
@@ -32,7 +32,7 @@ export interface SpeechModels {
 }
 
 /** What stands between a child and the microphone. Each needs something different from a parent. */
-export type SpeechObstacle = 'microphoneDenied' | 'dictationOff' | 'modelMissing';
+type SpeechObstacle = 'microphoneDenied' | 'dictationOff' | 'modelMissing';
 
 /** `interrupted` is a call, another app taking the microphone, or `cancel`: never a failed reading. */
 export type ListeningEnd = 'finished' | 'interrupted' | SpeechObstacle;

@@ -24,7 +24,7 @@ export const clockChanges = [
 
 export const iso = (instant: number | string) => new Date(instant).toISOString();
 
-export const clockTime = (minute: number) => iso(minute * MINUTE).slice(11, 16);
+const clockTime = (minute: number) => iso(minute * MINUTE).slice(11, 16);
 
 export const block = (
   weekdays: number[],
