@@ -1,13 +1,13 @@
 import type { RequestHandler } from 'express';
 import type { Context } from '../context';
 import { cellCache } from './service';
-import { validCellQuery } from './validation';
+import { requestedCell } from './validation';
 
 export function listPassages({ db }: Context): RequestHandler {
   const packedCell = cellCache(db);
 
   return async (req, res) => {
-    const { json, gzipped, digest } = await packedCell(validCellQuery(req.query));
+    const { json, gzipped, digest } = await packedCell(requestedCell(req));
     // Weak, because the plain and the gzipped bytes share it.
     res.setHeader('ETag', `W/"${digest}"`);
     res.setHeader('Cache-Control', 'no-cache');

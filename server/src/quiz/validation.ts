@@ -6,7 +6,8 @@ const { text, language } = quizRequestSchema.shape;
 export const validQuizRequest = validator(
   quizRequestSchema.extend({
     text: text.refine(
-      (value) => countWords(value) >= QUIZ.wordsMin,
+      // The opening nearly always settles it, which saves counting the whole text.
+      (value) => [value.slice(0, 80), value].some((part) => countWords(part) >= QUIZ.wordsMin),
       `must have at least ${QUIZ.wordsMin} words`,
     ),
     language: looseChoice(language),

@@ -6,6 +6,8 @@ import type { Asking } from './word-options';
 import { aroundLength, type Candidate, type Draft } from './wrong-options';
 
 const PHRASE_WORDS = { min: 2, max: 6 };
+/** More than a passage has. A far longer text would only cost time. */
+const CLAUSES_ASKED_ABOUT = 24;
 
 interface Phrase extends Candidate {
   clause: number;
@@ -17,7 +19,7 @@ interface Phrase extends Candidate {
  */
 function phrasesOf({ reading, answers, random }: Asking): Phrase[] {
   const phrases: Phrase[] = [];
-  reading.clauses.forEach((words, clause) => {
+  reading.clauses.slice(0, CLAUSES_ASKED_ABOUT).forEach((words, clause) => {
     const family = keysOf(words.slice(0, PHRASE_WORDS.min), reading.language);
     for (const [index, word] of words.slice(0, PHRASE_WORDS.max).entries()) {
       if (isRevered(word) || answers.has(word.key)) break;
@@ -63,12 +65,11 @@ function cueFor({ clauses, keys, language }: Reading, clause: number): Word[] | 
 
 export function whatCameNext(asking: Asking): Draft | undefined {
   const { reading, answers } = asking;
-  const cues = reading.clauses.map((_, clause) => cueFor(reading, clause));
   const draft = choose(asking, (answer, all) =>
-    cues[answer.clause]?.every(({ key }) => !answers.has(key))
+    cueFor(reading, answer.clause)?.every(({ key }) => !answers.has(key))
       ? all.filter(({ clause }) => clause !== answer.clause - 1)
       : [],
   );
-  const cue = draft && cues[draft.clause];
+  const cue = draft && cueFor(reading, draft.clause);
   return cue && { ...draft, about: excerpt(reading, cue[0]?.start, cue.at(-1)?.end) };
 }
