@@ -1,1 +1,2 @@
-module.exports = require('../tailwind.config');
+// No `dark:` class is used. With the default, NativeWind throws when the dev server's styles arrive.
+module.exports = { ...require('../tailwind.config'), darkMode: 'class' };
