@@ -98,6 +98,8 @@ test.describe('a child cannot get out', () => {
     await phone.withFamily(WITH_QUIZ);
     await phone.read();
     await phone.sees('Question 1 of 3');
+    await phone.tap('Back');
+    await phone.sees('This reading will earn no time');
     await phone.restart();
     await phone.sees('Apps are locked');
     await phone.expectShielded('Blocks');

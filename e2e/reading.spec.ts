@@ -134,7 +134,7 @@ test('a word tapped mid-reading is said with the microphone off, and the reading
   await phone.sees('Well read!');
 });
 
-test('the Quran is never synthesised, and its meaning is there offline', async ({
+test('the Quran is never synthesised, and its meaning is there offline and in the history', async ({
   page,
   phone,
 }) => {
@@ -149,6 +149,14 @@ test('the Quran is never synthesised, and its meaning is there offline', async (
   await phone.tap('What it means');
   await expect(phone.sheet).toContainText('Meaning in easy words');
   expect((await phone.system()).saying).toBeNull();
+
+  const title = await phone.sheet.getByRole('heading').innerText();
+  await phone.tap('Close');
+  await phone.readAloud('typed');
+  await phone.sees('We heard 0%');
+  await phone.tap('Back');
+  await phone.openDashboard();
+  await phone.sees(title);
 });
 
 test('a family passage is tidied, survives fetching text from another app, and comes up next', async ({

@@ -47,8 +47,9 @@ export function useDeal() {
   return { passage, error, retry, another: () => run({ swap: true }) };
 }
 
-export function useMeaning(passage: Passage): Passage | undefined {
-  const id = passageIdIn(passage.id, useLocale().language);
+/** The same passage in the phone's language, when that is not the reading language. */
+export function useMeaning(passageId: string): Passage | undefined {
+  const id = passageIdIn(passageId, useLocale().language);
   return useStore(useStores().shelf, (shelf) =>
     shelf.meanings.find((meaning) => meaning.id === id),
   );

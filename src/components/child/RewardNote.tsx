@@ -10,10 +10,14 @@ import { Text } from '../common/Text';
 function FirmNote() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { now } = useLock();
+  const { now, lock } = useLock();
   const blocks = useSaved(blocksOf).filter((block) => block.firm);
   const { state, until } = lockStateAt(now, { blocks, alwaysLocked: false });
-  const title = state === 'locked' && until ? format.until(until, now) : undefined;
+  // The lock itself may outlast the firm time. Only then is this a second thing to know.
+  const title =
+    state === 'locked' && until && until.getTime() !== lock.until?.getTime()
+      ? format.until(until, now)
+      : undefined;
   return <Notice icon="hourglass-bottom" title={title} text={t('home.none.firm')} />;
 }
 

@@ -3,8 +3,14 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Confirm } from './Confirm';
 
+interface Props {
+  dirty: boolean;
+  title?: string;
+  label?: string;
+}
+
 /** Asks before Back throws work away. A screen that has saved it leaves by any other action. */
-export function LeaveGuard({ dirty }: { dirty: boolean }) {
+export function LeaveGuard({ dirty, title, label }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
@@ -21,8 +27,8 @@ export function LeaveGuard({ dirty }: { dirty: boolean }) {
   if (!held) return null;
   return (
     <Confirm
-      title={t('common.discardTitle')}
-      label={t('common.discard')}
+      title={title ?? t('common.discardTitle')}
+      label={label ?? t('common.discard')}
       action={async () => navigation.dispatch(held)}
       onClose={() => setHeld(null)}
     />

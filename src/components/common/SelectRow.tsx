@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { dotted } from '../../utils/dotted';
+import { dotted } from '../../utils/bidi';
 import { Choices, type ChoicesProps } from './Choices';
 import type { IconName } from './Icon';
 import { Row } from './Row';

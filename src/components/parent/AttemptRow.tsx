@@ -1,7 +1,8 @@
 import { QUIZ, type ReadingAttempt } from '@lamplit/core';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useLocale';
-import { dotted } from '../../utils/dotted';
+import { useMeaning } from '../../hooks/usePassages';
+import { citation, dotted } from '../../utils/bidi';
 import { Pill } from '../common/Pill';
 import { Row } from '../common/Row';
 
@@ -9,6 +10,9 @@ export function AttemptRow({ attempt }: { attempt: ReadingAttempt }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { quizScore, quizSkipped, rewardMinutes } = attempt;
+
+  // A parent may not read the language that the child recites in.
+  const { title, sourceRef } = useMeaning(attempt.passageId) ?? attempt;
 
   const result = dotted([
     attempt.approvedByParent
@@ -20,8 +24,8 @@ export function AttemptRow({ attempt }: { attempt: ReadingAttempt }) {
 
   return (
     <Row
-      label={attempt.title}
-      detail={`${dotted([format.moment(attempt.startedAt), attempt.sourceRef])}\n${result}`}
+      label={title}
+      detail={`${dotted([format.moment(attempt.startedAt), citation(sourceRef)])}\n${result}`}
       tag={
         rewardMinutes === null ? (
           <Pill text={t('history.notPassed')} />

@@ -12,7 +12,7 @@ import { PassageQuote } from './PassageQuote';
 export function ReadingAids({ reader, children }: PropsWithChildren<{ reader: Reader }>) {
   const { t } = useTranslation();
   const { passage, speaking, canSpeak } = reader;
-  const meaning = useMeaning(passage);
+  const meaning = useMeaning(passage.id);
   const [explaining, setExplaining] = useState(false);
   const shared = {
     kind: 'secondary',

@@ -1,13 +1,13 @@
 import type { Passage } from '@lamplit/core';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../utils/dotted';
+import { citation, dotted } from '../../utils/bidi';
 import { Text } from '../common/Text';
 
 export function SourceLine({ passage: { sourceRef, kind, credit } }: { passage: Passage }) {
   const { t } = useTranslation();
   return (
     <Text variant="small" color="muted">
-      {dotted([sourceRef, t(`reading.kind.${kind}`), credit])}
+      {dotted([citation(sourceRef), t(`reading.kind.${kind}`), credit])}
     </Text>
   );
 }

@@ -2,7 +2,7 @@ import { SHARE_PCT, type Cause } from '@lamplit/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useLocale';
-import { dotted } from '../../utils/dotted';
+import { dotted } from '../../utils/bidi';
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 

@@ -35,7 +35,7 @@ export function ChildHomeScreen({ navigation }: ScreenProps<'ChildHome'>) {
       }
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <View className="max-w-full">
+        <View className="min-w-[55%] flex-1">
           <Text role="heading" variant="title">
             {name ? t('home.greeting', { name }) : 'Lamplit'}
           </Text>

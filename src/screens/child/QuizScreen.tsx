@@ -91,7 +91,7 @@ export function QuizScreen({ navigation, route }: ScreenProps<'Quiz'>) {
         value={answers[index]}
         onChange={(answer) => setAnswers([...answers.slice(0, index), answer])}
       />
-      <LeaveGuard dirty />
+      <LeaveGuard dirty title={t('quiz.leaveTitle')} label={t('quiz.leave')} />
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import { useSaved, useStores } from '../../hooks/useStores';
 import type { PickerRequest } from '../../services/screenTime/types';
 import type { AppChoice } from '../../stores/lockActions';
 import { isAccessLost } from '../../stores/selectors';
-import { dotted } from '../../utils/dotted';
+import { dotted } from '../../utils/bidi';
 
 type Role = PickerRequest['role'];
 
