@@ -67,10 +67,11 @@ export function createLockStore(services: Services, saved: SavedStore, shield: S
       }),
 
     async tick() {
-      const before = store.getState().lock.state;
+      const before = store.getState();
       const { now, lock } = look();
       store.setState({ now, lock });
-      if (lock.state !== before) await sync();
+      const retryDue = before.outOfStep && now.getMinutes() !== before.now.getMinutes();
+      if (lock.state !== before.lock.state || retryDue) await sync();
       const { ledger } = saved.getState();
       if (closeElapsed(ledger, now) === ledger) return;
       await saved.update('ledger', (latest) => closeElapsed(latest, now));

@@ -150,13 +150,15 @@ test.each(Object.keys(SCREENS))('%s renders natively', async (name) => {
   expect(screen.getAllByText(EXPECTED[name][0])[0]).toBeOnTheScreen();
 });
 
-test('a word lights up in the colours of the theme', async () => {
+test('a word lights up in the colours of the theme, and the others are not drawn again', async () => {
   const room = await show('Reading');
   fireEvent.press(screen.getByText('Start reading'));
   await settle();
+  const untouched = screen.getByText('home.').props;
   room.say('thank you for', false);
   await settle();
 
+  expect(screen.getByText('home.').props).toBe(untouched);
   expect(screen.getByLabelText('Thank, heard')).toHaveStyle({
     backgroundColor: '#FFC93C',
     borderRadius: 8,

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { approvedState } from '../../dev/standIns/screenTime';
 import { stageOf } from '../../src/navigation/stages';
 import { memoryPhone } from '../support/memoryPhone';
 import { sampleAttempt } from '../support/samples';
@@ -182,4 +183,16 @@ test('a passcode guess that cannot be counted is not checked, and guesses at onc
   phone.fails = () => false;
   const guesses = ['0001', '0002', '0003', '0004', '0005', '1234'];
   expect(await Promise.all(guesses.map(stores.gate.verify))).not.toContain(true);
+});
+
+test('a plan that iOS refuses at launch is flagged, and tried again each minute', async () => {
+  const phone = memoryPhone(Object.fromEntries((await usedPhone()).phone.disk), approvedState);
+  phone.ios.failMonitoring(true);
+  const { lock } = await phone.launch();
+  expect(lock.getState().outOfStep).toBe(true);
+
+  phone.ios.failMonitoring(false);
+  phone.wait(1);
+  await lock.tick();
+  expect([lock.getState().outOfStep, phone.openGame()]).toEqual([false, 'shielded']);
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ColorName } from '../../constants/theme';
 import { useLockSummary } from '../../hooks/useLockSummary';
 import { useRoomy } from '../../hooks/useRoomy';
-import { useSaved } from '../../hooks/useStores';
+import { useLock, useSaved } from '../../hooks/useStores';
 import { needsParent } from '../../stores/selectors';
 import { Countdown } from '../common/Countdown';
 import { Icon, type IconName } from '../common/Icon';
@@ -50,7 +50,8 @@ const SCENES: Record<LockState['state'] | 'broken', Scene> = {
 export function LockHero() {
   const { t } = useTranslation();
   const { lock, title, detail } = useLockSummary();
-  const broken = useSaved(needsParent);
+  const { outOfStep } = useLock();
+  const broken = useSaved(needsParent) || outOfStep;
   const roomy = useRoomy();
   const state = broken ? 'broken' : lock.state;
   const {
