@@ -18,6 +18,7 @@ const FACTORY_SETTINGS = {
   billing: 'fake' as 'fake' | 'api',
   subscription: 'none' as SubscriptionStatus,
   declinesPurchases: false,
+  appleAccount: `apple-${Math.random().toString(36).slice(2)}`,
   language: 'en',
   size: 'phone' as 'small' | 'phone' | 'tablet',
   doubleText: false,

@@ -66,7 +66,7 @@ export const services: Services = {
   speech: createSpeech(recogniser, models, null),
   voice,
   createBilling: (api) => (phone().billing === 'api' ? createApiBilling(api) : fakeBilling),
-  appleSignIn: createAppleSignIn(apiUrl),
+  appleSignIn: createAppleSignIn(apiUrl, phone().appleAccount),
   TimePicker,
   locale: { tags: [phone().language], uses24HourClock: null, firstWeekday: 0 },
   onConnectionChange(listener) {

@@ -2,7 +2,7 @@ import axios from 'axios';
 import type { AppleSignIn } from '../../src/services/types';
 
 /** The dev server signs the token with keys of its own, and the real route verifies it. */
-export const createAppleSignIn = (apiUrl: string): AppleSignIn => ({
+export const createAppleSignIn = (apiUrl: string, subject: string): AppleSignIn => ({
   Button: ({ onPress }) => (
     <button className="apple-button" onClick={onPress}>
       Continue with Apple
@@ -11,6 +11,7 @@ export const createAppleSignIn = (apiUrl: string): AppleSignIn => ({
   async requestToken(nonce) {
     const { data } = await axios.post<{ identityToken: string }>(`${apiUrl}/dev/apple-token`, {
       nonce,
+      subject,
     });
     return data.identityToken;
   },
