@@ -34,9 +34,12 @@ export function buildLexicon(printed: string[], language: Language): Lexicon {
     return [...fitting].flatMap((word) => soundsOf(word, language));
   }
 
+  // A child's own words are remembered for this one reading only.
+  const heard = new Map<string, readonly Sound[]>();
   return {
     words,
-    soundsOfToken: (token) => (token.includes('*') ? unmask(token) : soundsOf(token, language)),
+    soundsOfToken: (token) =>
+      token.includes('*') ? unmask(token) : soundsOf(token, language, heard),
     placesOf: (sound) => places.get(keyOf(sound)),
   };
 }

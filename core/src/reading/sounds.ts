@@ -68,13 +68,16 @@ function fold(written: string, language: Language): Sound[] {
 
 const remembered: Partial<Record<Language, Map<string, readonly Sound[]>>> = {};
 
-/** Every way to say a word, whether a passage prints it or a recogniser wrote it. */
-export function soundsOf(word: string, language: Language): readonly Sound[] {
-  const known = (remembered[language] ??= new Map());
-  let sounds = known.get(word);
+/** Every way to say a word. A new one is kept in `memory`, by default for as long as the app runs. */
+export function soundsOf(
+  word: string,
+  language: Language,
+  memory: Map<string, readonly Sound[]> = (remembered[language] ??= new Map()),
+): readonly Sound[] {
+  let sounds = remembered[language]?.get(word) ?? memory.get(word);
   if (!sounds) {
-    if (known.size >= REMEMBERED_WORDS) known.clear();
-    known.set(word, (sounds = fold(word, language)));
+    if (memory.size >= REMEMBERED_WORDS) memory.clear();
+    memory.set(word, (sounds = fold(word, language)));
   }
   return sounds;
 }
