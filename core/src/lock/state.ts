@@ -60,9 +60,12 @@ export function lockStateAt(now: Date, inputs: LockInputs): LockState {
   return { ...current, until: null };
 }
 
+/** The lock as the firm blocks alone would have it. */
+export const firmStateAt = (now: Date, blocks: readonly ScheduleBlock[]): LockState =>
+  lockStateAt(now, { blocks: blocks.filter((block) => block.firm), alwaysLocked: false });
+
 /** When a firm block next holds: `now` itself while inside one. */
 export function nextFirmStart(now: Date, blocks: readonly ScheduleBlock[]): Date | null {
-  const firmBlocks = blocks.filter((block) => block.firm);
-  const { state, until } = lockStateAt(now, { blocks: firmBlocks, alwaysLocked: false });
+  const { state, until } = firmStateAt(now, blocks);
   return state === 'locked' ? now : until;
 }

@@ -1,4 +1,4 @@
-import { lockStateAt } from '@lamplit/core';
+import { firmStateAt } from '@lamplit/core';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useLocale';
 import { useRewardOffer } from '../../hooks/useReward';
@@ -11,8 +11,7 @@ function FirmNote() {
   const { t } = useTranslation();
   const format = useFormat();
   const { now, lock } = useLock();
-  const blocks = useSaved(blocksOf).filter((block) => block.firm);
-  const { state, until } = lockStateAt(now, { blocks, alwaysLocked: false });
+  const { state, until } = firmStateAt(now, useSaved(blocksOf));
   // The lock itself may outlast the firm time. Only then is this a second thing to know.
   const title =
     state === 'locked' && until && until.getTime() !== lock.until?.getTime()

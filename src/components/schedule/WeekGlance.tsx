@@ -1,10 +1,4 @@
-import {
-  MINUTES_PER_DAY,
-  MINUTES_PER_WEEK,
-  weeklyRanges,
-  type ScheduleBlock,
-  type WeekRange,
-} from '@lamplit/core';
+import { MINUTES_PER_DAY, weekTables, type ScheduleBlock, type WeekRange } from '@lamplit/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useLocale';
@@ -34,8 +28,7 @@ export function WeekGlance({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const locked: WeekRange[] = alwaysLocked ? [[0, MINUTES_PER_WEEK]] : weeklyRanges(blocks);
-  const firm = weeklyRanges(blocks.filter((block) => block.firm));
+  const { weekly, firm } = weekTables({ blocks, alwaysLocked });
   const caption = (text: string) => (
     <Text variant="small" color="muted">
       {text}
@@ -50,7 +43,7 @@ export function WeekGlance({
             <View className="w-1/4">{caption(format.weekday(day, 'short'))}</View>
             <View className="h-4 flex-1 items-center rounded bg-field">
               <View className="h-4 w-px bg-outline" />
-              <Bars day={day} ranges={locked} look={BARS.locked} />
+              <Bars day={day} ranges={weekly} look={BARS.locked} />
               <Bars day={day} ranges={firm} look={BARS.firm} />
             </View>
           </View>
