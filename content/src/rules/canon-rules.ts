@@ -2,7 +2,7 @@ import type { Faith } from '@lamplit/core';
 import type { Library } from '../library';
 import type { Selection } from '../selections';
 import type { Shelf } from '../shelf';
-import { DEUTEROCANON, HEBREW_BIBLE, NEW_TESTAMENT, RESTORATION } from '../sources/books';
+import { DEUTEROCANON, HEBREW_BIBLE, NEW_TESTAMENT, QURAN, RESTORATION } from '../sources/books';
 import { isOriginal } from './cell-rules';
 
 type Test = (selection: Selection) => boolean;
@@ -16,7 +16,6 @@ const not =
   (selection) =>
     !test(selection);
 
-const QURAN = /^Q\d+$/;
 const GURBANI = /^SGGS$/;
 const AVOT = /^AVOT$/;
 const GITA = /^GITA$/;

@@ -55,6 +55,9 @@ export const RESTORATION: Books = {
   ...PEARL_OF_GREAT_PRICE,
 };
 
+/** A surah's code is Q and its number. */
+export const QURAN = /^Q\d+$/;
+
 /** The OSIS codes that name the Hebrew text's files. */
 // prettier-ignore
 export const OSIS_CODES: Books = {
