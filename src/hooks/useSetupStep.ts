@@ -22,8 +22,7 @@ export function useSetupStep() {
       const next = SETUP_STEPS[index + 1];
       if (underDashboard) navigation.popTo('Dashboard');
       // Where the next step is not in this stage, saving has already changed the stage.
-      else if (next && exists(next) && exists(name as RouteName) && inSetup)
-        navigation.navigate(next);
+      else if (next && exists(next)) navigation.navigate(next);
     },
   };
 }
