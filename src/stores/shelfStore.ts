@@ -62,7 +62,12 @@ export function createShelfStore(
 
     async download(cell: Cell) {
       const passages = await api.passage.list(cell);
-      await inTurn(() => cellRecord(storage, cell).save(passages));
+      await inTurn(async () => {
+        // Every launch downloads, and nearly always finds what the phone already has.
+        const record = cellRecord(storage, cell);
+        const { value } = await record.load();
+        if (JSON.stringify(value) !== JSON.stringify(passages)) await record.save(passages);
+      });
       await restock();
       return passages.length;
     },
