@@ -79,6 +79,10 @@ test('a revoked permission is noticed, and repaired through the picker even when
   phone,
 }) => {
   await phone.withFamily();
+  await phone.openDashboard();
+  await phone.tap('Apps');
+  await phone.pickApps(/Choose apps to lock/, 'Sums');
+  await phone.leaveAndReturn();
   await phone.set({ subscription: 'expired' });
   await phone.press('Revoke the permission');
   await phone.sees('Ask a parent');

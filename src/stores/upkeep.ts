@@ -5,7 +5,15 @@ import { unattended } from './unattended';
 const TICK_MS = 1000;
 
 /** What goes on while the app runs, whichever screen is showing. Returns how to stop it. */
-export function startUpkeep({ services, saved, lock, gate, shelf, billing }: Stores): () => void {
+export function startUpkeep({
+  services,
+  saved,
+  lock,
+  gate,
+  shelf,
+  billing,
+  drafts,
+}: Stores): () => void {
   function tick() {
     gate.tick();
     void unattended(lock.tick());
@@ -29,6 +37,8 @@ export function startUpkeep({ services, saved, lock, gate, shelf, billing }: Sto
     billing.onChange((entitlement) => void unattended(saved.set('entitlement', entitlement))),
     saved.subscribe((state, before) => {
       if (state.profile !== before.profile) void unattended(shelf.restock());
+      // A revocation voids unsaved tokens too, and saving them later would lock nothing.
+      if (state.access?.status === 'revoked') drafts.setState({ apps: undefined });
     }),
   ];
 
