@@ -24,15 +24,21 @@ export function createFormat(
   const inPlainWeek = (weekday: number, timeOfDay = '12:00') =>
     new Date(`2023-01-0${weekday + 1}T${timeOfDay}:00`);
 
+  // Spanish, Italian and Portuguese make the article agree with the hour shown: la 1:30, las 2:30.
+  function clockWords(date: Date) {
+    const shown = time.format(date);
+    return { time: shown, count: parseInt(shown, 10) };
+  }
+
   return {
     weekOrder: Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7),
     weekday: (day: number, length: 'short' | 'long') => weekdays[length].format(inPlainWeek(day)),
     timeOfDay: (timeOfDay: string) => time.format(inPlainWeek(0, timeOfDay)),
-    time: (iso: string) => time.format(new Date(iso)),
+    unlockedUntil: (iso: string) => t('reward.until', clockWords(new Date(iso))),
     until: (date: Date, now: Date) =>
       t(isSameDay(date, now) ? 'lock.until' : 'lock.untilDay', {
         day: weekdays.long.format(date),
-        time: time.format(date),
+        ...clockWords(date),
       }),
     moment: (iso: string) => dateAndTime.format(new Date(iso)),
     date: (iso: string) =>

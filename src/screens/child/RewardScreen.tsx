@@ -56,7 +56,7 @@ export function RewardScreen({ navigation, route }: ScreenProps<'Reward'>) {
           <Text centred>{t('reward.none')}</Text>
         )}
         {minutes > 0 && window && !waiting && (
-          <Text centred>{t('reward.until', { time: format.time(window.endsAt) })}</Text>
+          <Text centred>{format.unlockedUntil(window.endsAt)}</Text>
         )}
       </View>
     </Screen>
