@@ -53,8 +53,10 @@ export async function readAccount(sql: Sql, id: string, now: Date): Promise<Pare
   };
 }
 
-/** The token lives on the child's phone, so it may set a first password and never replace one. */
-/** The email changes too: on a child's phone, Apple's is the child's, and reset codes go to it. */
+/**
+ * The token lives on the child's phone, so it may set a first password and never replace one.
+ * The email changes too: there, Apple's is the child's, and reset codes go to it.
+ */
 export async function setFirstPassword(
   sql: Sql,
   id: string,
@@ -62,9 +64,11 @@ export async function setFirstPassword(
 ): Promise<void> {
   const [updated] = await sql
     .query(
-      `WITH voided AS (DELETE FROM reset_codes WHERE account_id = $1)
-     UPDATE accounts SET email = $2, password_hash = $3
-     WHERE id = $1 AND password_hash IS NULL RETURNING id`,
+      `WITH updated AS (
+         UPDATE accounts SET email = $2, password_hash = $3
+         WHERE id = $1 AND password_hash IS NULL RETURNING id
+       ), voided AS (DELETE FROM reset_codes WHERE account_id IN (SELECT id FROM updated))
+       SELECT id FROM updated`,
       [id, email, await hashSecret(password)],
     )
     .catch((error: unknown) => {
