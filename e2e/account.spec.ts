@@ -70,10 +70,7 @@ test('a forgotten password is reset with the emailed code', async ({ page, phone
   await phone.tap('Forgot password?');
   await phone.tap('Send code');
 
-  const mailedCode = async () =>
-    (await (await page.request.get('/dev/mail')).json())
-      .find(({ to }) => to === phone.login.email)
-      ?.text.match(/\d{6}/)[0];
+  const mailedCode = async () => (await phone.mail())?.text.match(/\d{6}/)[0];
   await expect.poll(mailedCode).toBeTruthy();
   await phone.field('Code from the email').fill(await mailedCode());
   await phone.field('New password').fill('a brand new password');

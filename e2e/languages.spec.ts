@@ -13,9 +13,12 @@ const FAMILIES = {
   ko: 'lds',
 };
 
+const stringsOf = (language) =>
+  JSON.parse(readFileSync(`src/i18n/locales/${language}.json`, 'utf8'));
+
 for (const [language, faith] of Object.entries(FAMILIES)) {
   test(`the loop in ${language}`, async ({ page, phone }) => {
-    const strings = JSON.parse(readFileSync(`src/i18n/locales/${language}.json`, 'utf8'));
+    const strings = stringsOf(language);
     await phone.withFamily({ profile: { faith, language } }, { language });
     await phone.sees(strings.lock.locked);
     await phone.expectShielded('Blocks', strings);
@@ -42,3 +45,16 @@ for (const [language, faith] of Object.entries(FAMILIES)) {
     await inspect(page, phone, '4-dashboard');
   });
 }
+
+test('the reset mail comes in the language of the screens', async ({ page, phone }) => {
+  const { auth } = stringsOf('es');
+  await page.request.post('/auth/signup', { data: phone.login });
+  await phone.install({ language: 'es' });
+  await phone.restart();
+  await phone.tap(auth.signIn);
+  await phone.field(auth.email).fill(phone.login.email);
+  await phone.tap(auth.forgot);
+  await phone.tap(auth.sendCode);
+  await phone.sees(auth.code);
+  expect((await phone.mail()).subject).toMatch('contraseña');
+});

@@ -38,6 +38,10 @@ function drive(page) {
       page.evaluate((next) => void window.simulator.phone.setState(next), switches),
     system: () =>
       page.evaluate(() => JSON.parse(JSON.stringify(window.simulator.system.getState()))),
+    mail: async () =>
+      (await (await page.request.get('/dev/mail')).json()).find(
+        ({ to }) => to === phone.login.email,
+      ),
 
     async install(switches = {}) {
       await page.goto('/');

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@lamplit/core';
 import { expect, it, vi } from 'vitest';
 import { MINUTE } from '../src/time';
 import { expectProblem, newEmail, tally, times } from './support/client';
@@ -45,6 +46,30 @@ it.each(['٠١٢٣٤٥٦٧٨٩', '०१२३४५६७८९'])(
     await reset(email.toUpperCase(), [...code].map((digit) => digits[digit]).join(' ')).expect(200);
   },
 );
+
+it('writes the mail in each language, and in English when none is named', async () => {
+  async function mailIn(language) {
+    const { email } = await api.signUp();
+    await api.call('POST /auth/forgot', { body: { email, language } }).expect(202);
+    const { subject, text } = api.mail.findLast(({ to }) => to === email);
+    expect(text).toMatch(/^[^{}\d]+30[^{}\d]+\d{6}\.?$/);
+    return subject;
+  }
+  const subjects = await Promise.all(LANGUAGES.map(mailIn));
+  expect(new Set(subjects).size).toBe(LANGUAGES.length);
+  expect(await mailIn(' ES ')).toMatch('contraseña');
+  expect(await mailIn(undefined)).toMatch('password');
+
+  const unknown = api.call('POST /auth/forgot', { body: { email: newEmail(), language: 'xx' } });
+  await expectProblem(unknown, 'invalid', 'language');
+});
+
+it('keeps the parent’s code when the phone’s token is refused a new password', async () => {
+  const { email, code, token } = await parentWithCode();
+  const body = { email: newEmail(), password: NEW_PASSWORD };
+  await api.call('PUT /account/password', { token, body }).expect(409);
+  await reset(email, code).expect(200);
+});
 
 it('takes a code once, even when it is sent three times at once', async () => {
   const { email, code } = await parentWithCode();

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { cellSchema } from '../passage/passage';
 import { tidyDigits, typed } from '../text';
 import { SUBSCRIPTION_STATUSES } from './subscription';
 
@@ -26,12 +27,13 @@ const secret = typed((text) => text)
 export const signupSchema = z.object({ email, password: newPassword });
 export const loginSchema = z.object({ email, password: password.min(1, 'required') });
 export const refreshSchema = z.object({ refreshToken: secret });
-export const forgotSchema = z.object({ email });
+export const forgotSchema = z.object({ email, language: cellSchema.shape.language });
 export const resetSchema = z.object({ email, code, password: newPassword });
 /** `nonce` is the raw value. The identity token carries its SHA-256, in hex. */
 export const appleSignInSchema = z.object({ identityToken: secret, nonce: secret });
 
 export type Credentials = z.infer<typeof loginSchema>;
+export type CodeRequest = z.infer<typeof forgotSchema>;
 export type PasswordReset = z.infer<typeof resetSchema>;
 export type AppleProof = z.infer<typeof appleSignInSchema>;
 

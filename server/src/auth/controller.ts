@@ -19,7 +19,7 @@ export const authController = (context: Context) =>
       res.json(await signInWithApple(context, valid.apple(req.body)));
     },
     async forgot(req, res) {
-      await sendResetCode(context, valid.forgot(req.body).email, callerOf(req));
+      await sendResetCode(context, valid.forgot(req.body), callerOf(req));
       res.status(202).json({});
     },
     async reset(req, res) {

@@ -1,27 +1,15 @@
 import { randomInt } from 'node:crypto';
-import type { PasswordReset, Session } from '@lamplit/core';
+import type { CodeRequest, PasswordReset, Session } from '@lamplit/core';
 import type { Context } from '../context';
 import { emailFrom } from '../limits/caller';
-import type { Mail, Mailer } from '../mail/mailer';
+import type { Mailer } from '../mail/mailer';
 import { Refusal } from '../refusal';
 import { after, MINUTE } from '../time';
+import { resetMail } from './resetMail';
 import { hashSecret, secretMatches } from './secrets';
 import { startSession } from './sessions';
 
 const CODE_LIFE_MINUTES = 30;
-
-const codeMail = (to: string, code: string): Mail => ({
-  to,
-  // The code stays out of the subject, which a child could read on a locked phone.
-  subject: 'Reset your Lamplit password',
-  text: [
-    'Someone asked to reset the password of your Lamplit account.',
-    'If it was not you, ignore this message: nothing has changed.',
-    'Keep the code from your child, as the password can reset your passcode.',
-    '',
-    `Your code is ${code}. It works once, for ${CODE_LIFE_MINUTES} minutes.`,
-  ].join('\n'),
-});
 
 const wrongCode = () =>
   new Refusal('wrongCode', 'code is wrong or out of date. Use the newest one.', { field: 'code' });
@@ -31,7 +19,11 @@ function requireMailer({ mailer }: Context): Mailer {
   throw new Refusal('notConfigured', 'Password reset by email is not set up on this server.');
 }
 
-export async function sendResetCode(context: Context, email: string, caller: string) {
+export async function sendResetCode(
+  context: Context,
+  { email, language }: CodeRequest,
+  caller: string,
+) {
   const { db, limits, log, now } = context;
   const mailer = requireMailer(context);
   await limits.codeRequests.spend(emailFrom(email, caller));
@@ -46,8 +38,9 @@ export async function sendResetCode(context: Context, email: string, caller: str
     [email, await hashSecret(code), after(now(), CODE_LIFE_MINUTES * MINUTE)],
   );
   if (!stored) return;
+  const mail = resetMail(email, language, code, CODE_LIFE_MINUTES);
   // Not awaited: the mail server's delay or refusal would tell the caller that the account exists.
-  mailer.send(codeMail(email, code)).catch((fault) => log.error({ fault }, 'mail not sent'));
+  mailer.send(mail).catch((fault) => log.error({ fault }, 'mail not sent'));
 }
 
 /** Sets the password, signs every phone out, and signs this one in. */

@@ -1,6 +1,7 @@
 import {
   sessionSchema,
   type AppleProof,
+  type CodeRequest,
   type Credentials,
   type PasswordReset,
 } from '@lamplit/core';
@@ -15,7 +16,7 @@ export function authCalls({ open }: Client) {
     signUp: (credentials: Credentials) => post(sessionSchema, 'signup', credentials),
     signIn: (credentials: Credentials) => post(sessionSchema, 'login', credentials),
     signInWithApple: (proof: AppleProof) => post(sessionSchema, 'apple', proof),
-    sendResetCode: (email: string) => post(z.unknown(), 'forgot', { email }),
+    sendResetCode: (request: CodeRequest) => post(z.unknown(), 'forgot', request),
     redeemResetCode: (reset: PasswordReset) => post(sessionSchema, 'reset', reset),
     signOut: (refreshToken: string) => post(z.unknown(), 'logout', { refreshToken }),
   };

@@ -9,11 +9,13 @@ import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { Submit } from '../../components/common/Submit';
 import { useAction } from '../../hooks/useAction';
+import { useLocale } from '../../hooks/useLocale';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ResetPasswordScreen({ route: { params } }: ScreenProps<'ResetPassword'>) {
   const { t } = useTranslation();
+  const { language } = useLocale();
   const { api, account, gate } = useStores();
   const [sentTo, setSentTo] = useState<string>();
   const { control, handleSubmit, trigger, getValues } = useForm({
@@ -21,9 +23,9 @@ export function ResetPasswordScreen({ route: { params } }: ScreenProps<'ResetPas
     defaultValues: { email: params.email, code: '', password: '' },
   });
 
-  const send = useAction(api.auth.sendResetCode, (_, email) => setSentTo(email));
+  const send = useAction(api.auth.sendResetCode, (_, { email }) => setSentTo(email));
   async function sendCode() {
-    if (await trigger('email')) send.run(forgotSchema.parse(getValues()).email);
+    if (await trigger('email')) send.run(forgotSchema.parse({ ...getValues(), language }));
   }
 
   const redeem = useAction(async (reset: PasswordReset) => {
