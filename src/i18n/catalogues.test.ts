@@ -10,11 +10,13 @@ const flatten = (tree, prefix = '') =>
 const placeholders = (text) => (text.match(/\{\{.*?\}\}/g) ?? []).sort();
 const on = (...tags) => localise({ tags, uses24HourClock: null, firstWeekday: 1 });
 
-const AT_ONE_O_CLOCK = /\.until(Day)?_one$/;
+const UNTILS = ['lock.until', 'lock.untilDay', 'reward.until'];
+const AT_ONE_O_CLOCK = { es: UNTILS, it: UNTILS, pt: ['lock.untilDay'] };
 const english = new Map(flatten(CATALOGUES.en));
 
 describe.each(LANGUAGES)('%s', (language) => {
   const strings = new Map(flatten(CATALOGUES[language]));
+  const atOne = AT_ONE_O_CLOCK[language] ?? [];
 
   test('has exactly the English keys, in its own plural forms', () => {
     const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
@@ -22,15 +24,18 @@ describe.each(LANGUAGES)('%s', (language) => {
       .filter((key) => !key.endsWith('_one'))
       .flatMap((key) =>
         key.endsWith('_other') ? forms.map((form) => key.replace(/other$/, form)) : key,
-      );
-    const keys = [...strings.keys()].filter((key) => !AT_ONE_O_CLOCK.test(key));
-    expect(keys.sort()).toEqual(wanted.sort());
+      )
+      .concat(atOne.map((key) => `${key}_one`));
+    expect([...strings.keys()].sort()).toEqual(wanted.sort());
   });
 
   test('keeps every placeholder', () => {
     for (const [key, text] of english) {
       if (!key.endsWith('_one'))
         expect(placeholders(strings.get(key)), key).toEqual(placeholders(text));
+    }
+    for (const key of atOne) {
+      expect(placeholders(strings.get(`${key}_one`)), key).toEqual(placeholders(english.get(key)));
     }
   });
 });
