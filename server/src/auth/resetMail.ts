@@ -2,7 +2,7 @@ import type { Language } from '@lamplit/core';
 import type { Mail } from '../mail/mailer';
 import wordings from './resetMail.json';
 
-// The code stays out of the subject and comes last, past the preview that a locked phone shows a child.
+// The code stays out of the subject, which a child could read on a locked phone.
 const WORDINGS: Record<Language, { subject: string; lines: string[] }> = wordings;
 
 export function resetMail(to: string, language: Language, code: string, minutes: number): Mail {
